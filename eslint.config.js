@@ -86,6 +86,8 @@ module.exports = defineConfig([
   {
     files: ['*.config.js', '{bench,config,dev,test}/**/*.js', ...TEST_FILES],
     languageOptions: { globals: globals.node },
+    // These protect variables that Metro inlines, and Node reads the real environment.
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
   {
     files: ['test/**/*.js', ...TEST_FILES],
