@@ -1,0 +1,75 @@
+/**
+ * A node, or a dummy that reserves room where an edge crosses a layer.
+ * @typedef {object} Vertex
+ * @property {number} index Unique within its component, from 0.
+ * @property {boolean} isDummy
+ * @property {number} layer
+ * @property {number} position Its index within its layer, from the top.
+ * @property {Vertex[]} predecessors In the previous layer.
+ * @property {Vertex[]} successors In the next layer.
+ * @property {number} sortKey
+ * @property {number} y Its vertical centre.
+ */
+
+function addVertex(vertices, layer, isDummy) {
+  const vertex = {
+    index: vertices.length,
+    isDummy,
+    layer,
+    position: -1,
+    predecessors: [],
+    successors: [],
+    sortKey: 0,
+    y: 0,
+  };
+  vertices.push(vertex);
+  return vertex;
+}
+
+function addSegments(vertices, edge) {
+  const { source, target } = edge;
+  let previous = source.vertex;
+  edge.dummies = [];
+  for (let layer = source.layer + 1; layer < target.layer; layer++) {
+    const dummy = addVertex(vertices, layer, true);
+    edge.dummies.push(dummy);
+    dummy.predecessors.push(previous);
+    previous.successors.push(dummy);
+    previous = dummy;
+  }
+  target.vertex.predecessors.push(previous);
+  previous.successors.push(target.vertex);
+}
+
+// Depth-first order draws a tree without crossings, with siblings in creation order.
+function fillLayers(nodes, layerCount) {
+  const layers = [];
+  while (layers.length < layerCount) layers.push([]);
+  nodes.forEach(({ vertex: root }) => {
+    if (root.predecessors.length > 0) return;
+    const pendingVertices = [root];
+    while (pendingVertices.length > 0) {
+      const vertex = pendingVertices.pop();
+      if (vertex.position !== -1) continue;
+      vertex.position = layers[vertex.layer].push(vertex) - 1;
+      const { successors } = vertex;
+      for (let index = successors.length - 1; index >= 0; index--) {
+        pendingVertices.push(successors[index]);
+      }
+    }
+  });
+  return layers;
+}
+
+/**
+ * Splits `edges` into segments that each join two adjacent layers.
+ * @returns {{ vertices: Vertex[], layers: Vertex[][] }}
+ */
+export function buildLayeredGraph(nodes, edges, layerCount) {
+  const vertices = [];
+  nodes.forEach((node) => {
+    node.vertex = addVertex(vertices, node.layer, false);
+  });
+  edges.forEach((edge) => addSegments(vertices, edge));
+  return { vertices, layers: fillLayers(nodes, layerCount) };
+}
