@@ -1,0 +1,94 @@
+// Command dev runs the server for development and JavaScript tests. It needs only PostgreSQL.
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/alicebob/miniredis/v2"
+	"github.com/caarlos0/env/v11"
+	"golang.org/x/crypto/bcrypt"
+
+	"thenly/server/internal/app"
+	"thenly/server/internal/clock/clocktest"
+	"thenly/server/internal/config"
+)
+
+const (
+	testLoginEmail    = "demo@thenly.example"
+	testLoginPassword = "first-this-then-that"
+)
+
+var defaultSettings = map[string]string{
+	"HOST":              "127.0.0.1",
+	"DATABASE_URL":      "postgres://postgres@127.0.0.1:5432/thenly_dev?sslmode=disable",
+	"JWT_SECRET":        "thenly-development-secret-not-for-production",
+	"REDIRECT_URIS":     "app.thenly.dev:/auth,http://localhost:8082/auth.html",
+	"CORS_ORIGINS":      "http://localhost:8082",
+	"RATE_LIMIT_FACTOR": "1000",
+	"LOG_LEVEL":         "warn",
+}
+
+func main() {
+	if err := runServer(); err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func runServer() error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+
+	environment := env.ToMap(os.Environ())
+	for name, value := range defaultSettings {
+		if environment[name] == "" {
+			environment[name] = value
+		}
+	}
+	if environment["REDIS_URL"] == "" {
+		redisServer, err := miniredis.Run()
+		if err != nil {
+			return fmt.Errorf("start miniredis: %w", err)
+		}
+		defer redisServer.Close()
+		environment["REDIS_URL"] = "redis://" + redisServer.Addr()
+	}
+	cfg, err := config.Load(environment)
+	if err != nil {
+		return err
+	}
+	instance, err := createApp(ctx, cfg)
+	if err != nil {
+		return err
+	}
+	return errors.Join(instance.ListenAndServe(ctx), instance.Close())
+}
+
+// createApp wires the server with the stand-ins, the /dev routes and the test login.
+func createApp(ctx context.Context, cfg config.Config) (*app.App, error) {
+	if err := ensureDatabase(ctx, cfg.DatabaseURL); err != nil {
+		return nil, err
+	}
+	clock := &clocktest.Clock{}
+	instance, err := app.New(ctx, cfg, app.Dependencies{
+		Logger:       slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: cfg.LogLevel})),
+		Clock:        clock,
+		PasswordCost: bcrypt.MinCost,
+	})
+	if err != nil {
+		return nil, err
+	}
+	(&devHandler{app: instance, clock: clock}).registerRoutes()
+
+	testLogin := accountRequest{Email: testLoginEmail, Password: testLoginPassword, TrialStartedAt: new(clock.Now())}
+	if _, err := upsertAccount(ctx, instance, testLogin); err != nil {
+		return nil, errors.Join(fmt.Errorf("create the test login: %w", err), instance.Close())
+	}
+	return instance, nil
+}

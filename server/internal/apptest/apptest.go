@@ -1,0 +1,146 @@
+// Package apptest runs the whole server for tests, on real PostgreSQL and Redis.
+package apptest
+
+import (
+	"bytes"
+	"context"
+	"encoding/json"
+	"io"
+	"net"
+	"net/http"
+	"strconv"
+	"sync"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
+
+	"thenly/server/internal/api"
+	"thenly/server/internal/app"
+	"thenly/server/internal/clock/clocktest"
+	"thenly/server/internal/config"
+	"thenly/server/internal/model"
+	"thenly/server/internal/testenv"
+)
+
+// Server is a running instance.
+type Server struct {
+	*app.App
+	URL   string
+	Clock *clocktest.Clock
+	// Stop shuts the instance down before the test ends.
+	Stop func()
+
+	client *http.Client
+}
+
+// Option changes the settings or dependencies of an instance before it starts.
+type Option func(*config.Config, *app.Dependencies)
+
+// Start runs an instance on a new schema and Redis prefix.
+func Start(t testing.TB, options ...Option) *Server {
+	t.Helper()
+	_, prefix := testenv.OpenRedis(t)
+	cfg, err := config.Load(map[string]string{
+		"DATABASE_URL":       testenv.CreateSchema(t),
+		"DATABASE_POOL_SIZE": strconv.Itoa(testenv.PoolSize),
+		"REDIS_URL":          testenv.GetRedisURL(),
+		"REDIS_PREFIX":       prefix,
+		"JWT_SECRET":         "a-test-secret-of-at-least-32-bytes",
+	})
+	require.NoError(t, err)
+	return startInstance(t, cfg, &clocktest.Clock{}, options)
+}
+
+// StartPeer runs another instance with the same database, Redis prefix and clock.
+func (s *Server) StartPeer(t testing.TB, options ...Option) *Server {
+	t.Helper()
+	return startInstance(t, s.Config, s.Clock, options)
+}
+
+func startInstance(t testing.TB, cfg config.Config, clock *clocktest.Clock, options []Option) *Server {
+	t.Helper()
+	dependencies := app.Dependencies{Logger: testenv.NewLogger(t), Clock: clock, PasswordCost: bcrypt.MinCost}
+	for _, applyOption := range options {
+		applyOption(&cfg, &dependencies)
+	}
+	instance, err := app.New(t.Context(), cfg, dependencies)
+	require.NoError(t, err)
+	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+
+	ctx, cancel := context.WithCancel(context.WithoutCancel(t.Context()))
+	result := make(chan error, 1)
+	go func() { result <- instance.Serve(ctx, listener) }()
+	client := &http.Client{Transport: &http.Transport{}}
+	stop := sync.OnceFunc(func() {
+		client.CloseIdleConnections()
+		cancel()
+		require.NoError(t, <-result)
+		require.NoError(t, instance.Close())
+	})
+	t.Cleanup(stop)
+	return &Server{App: instance, URL: "http://" + listener.Addr().String(), Clock: clock, Stop: stop, client: client}
+}
+
+// CreateAccount inserts an account without a password and signs it in, which starts its trial.
+func (s *Server) CreateAccount(t testing.TB) api.Session {
+	t.Helper()
+	user := model.NewUser(uuid.NewString()+"@thenly.example", "", s.Clock.Now())
+	require.NoError(t, s.DB.Create(user).Error)
+	return s.CreateSession(t, user.ID)
+}
+
+// CreateSession signs the user in on another device.
+func (s *Server) CreateSession(t testing.TB, userID uuid.UUID) api.Session {
+	t.Helper()
+	session, err := s.Auth.CreateSession(t.Context(), userID)
+	require.NoError(t, err)
+	return session
+}
+
+// Response is a fully read HTTP response.
+type Response struct {
+	Status int
+	Header http.Header
+	Body   []byte
+}
+
+// SendJSON sends body as JSON unless it is nil, with accessToken unless it is empty.
+func (s *Server) SendJSON(t testing.TB, method, path, accessToken string, body any) Response {
+	t.Helper()
+	var content []byte
+	if body != nil {
+		var err error
+		content, err = json.Marshal(body)
+		require.NoError(t, err)
+	}
+	request, err := http.NewRequestWithContext(t.Context(), method, s.URL+path, bytes.NewReader(content))
+	require.NoError(t, err)
+	request.Header.Set("Content-Type", "application/json")
+	if accessToken != "" {
+		request.Header.Set("Authorization", "Bearer "+accessToken)
+	}
+	return s.SendRequest(t, request)
+}
+
+// SendRequest sends request and reads its response.
+func (s *Server) SendRequest(t testing.TB, request *http.Request) Response {
+	t.Helper()
+	response, err := s.client.Do(request)
+	require.NoError(t, err)
+	defer func() { require.NoError(t, response.Body.Close()) }()
+	content, err := io.ReadAll(response.Body)
+	require.NoError(t, err)
+	return Response{Status: response.StatusCode, Header: response.Header, Body: content}
+}
+
+// DecodeJSON requires expectedStatus and returns the decoded body.
+func DecodeJSON[T any](t testing.TB, response Response, expectedStatus int) T {
+	t.Helper()
+	require.Equal(t, expectedStatus, response.Status, string(response.Body))
+	var body T
+	require.NoError(t, json.Unmarshal(response.Body, &body))
+	return body
+}

@@ -1,0 +1,41 @@
+package testenv
+
+import (
+	"cmp"
+	"context"
+	"os"
+	"testing"
+
+	"github.com/redis/go-redis/v9"
+	"github.com/stretchr/testify/require"
+)
+
+const defaultRedisURL = "redis://127.0.0.1:6379"
+
+// GetRedisURL returns the address of the Redis server that tests share.
+func GetRedisURL() string {
+	return cmp.Or(os.Getenv("TEST_REDIS_URL"), defaultRedisURL)
+}
+
+// OpenRedis returns a client and a unique prefix. Keys that contain the prefix are deleted after
+// the test.
+func OpenRedis(t testing.TB) (client *redis.Client, prefix string) {
+	t.Helper()
+	options, err := redis.ParseURL(GetRedisURL())
+	require.NoError(t, err, "parse TEST_REDIS_URL")
+	client = redis.NewClient(options)
+	require.NoError(t, client.Ping(t.Context()).Err(), "the tests need Redis at TEST_REDIS_URL")
+
+	prefix = generateName()
+	t.Cleanup(func() {
+		ctx := context.WithoutCancel(t.Context())
+		keys, err := client.Keys(ctx, "*"+prefix+"*").Result()
+		require.NoError(t, err)
+		for _, key := range keys {
+			require.NoError(t, client.Del(ctx, key).Err())
+		}
+		require.NoError(t, client.SRem(ctx, "asynq:queues", prefix).Err())
+		require.NoError(t, client.Close())
+	})
+	return client, prefix
+}
