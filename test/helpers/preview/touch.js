@@ -1,0 +1,96 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const FRAME_DURATION_MS = 16;
+const MOVE_STEP_COUNT = 12;
+const LONG_PRESS_DURATION_MS = 650;
+const PINCH_START_DISTANCE = 120;
+
+/** Returns the point of `target`, which is a point or a locator (its centre). */
+async function getPoint(target) {
+  if ('x' in target) return target;
+  // This also waits until the element is visible and has stopped moving.
+  await target.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await target.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+function interpolatePoint(start, end, fraction) {
+  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
+}
+
+/**
+ * Returns gestures that reach `page` as real touch events. Every target is a Playwright locator or
+ * an `{ x, y }` point. With `isHeld`, the finger stays down until `releaseTouch()`.
+ */
+export function createTouchGestures(page) {
+  let session;
+
+  async function pressTouch(points) {
+    session = await page.context().newCDPSession(page);
+    await dispatchTouch('touchStart', points);
+  }
+
+  function dispatchTouch(type, points) {
+    const touchPoints = points.map(({ x, y }, id) => ({ x, y, id }));
+    return session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+
+  async function releaseTouch() {
+    await dispatchTouch('touchEnd', []);
+    // A second session that stays attached resets `navigator.onLine` when the page reloads.
+    await session.detach();
+  }
+
+  async function moveTouches(startPoints, endPoints) {
+    for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
+      const points = startPoints.map((start, index) =>
+        interpolatePoint(start, endPoints[index], step / MOVE_STEP_COUNT),
+      );
+      await Promise.all([dispatchTouch('touchMove', points), sleep(FRAME_DURATION_MS)]);
+    }
+  }
+
+  async function dragTouch(start, end, { delayMs, isHeld }) {
+    await pressTouch([start]);
+    await sleep(delayMs);
+    await moveTouches([start], [end]);
+    if (!isHeld) await releaseTouch();
+  }
+
+  async function tap(target) {
+    await pressTouch([await getPoint(target)]);
+    await releaseTouch();
+  }
+
+  async function longPress(target) {
+    await pressTouch([await getPoint(target)]);
+    await sleep(LONG_PRESS_DURATION_MS);
+    await releaseTouch();
+  }
+
+  async function swipe(target, { dx = 0, dy = 0, isHeld = false }) {
+    const start = await getPoint(target);
+    await dragTouch(start, { x: start.x + dx, y: start.y + dy }, { delayMs: 0, isHeld });
+  }
+
+  async function longPressAndDrag(source, destination, { isHeld = false } = {}) {
+    const start = await getPoint(source);
+    const end = await getPoint(destination);
+    await dragTouch(start, end, { delayMs: LONG_PRESS_DURATION_MS, isHeld });
+  }
+
+  /** A `scale` above 1 spreads the fingers. */
+  async function pinch(target, scale) {
+    const { x, y } = await getPoint(target);
+    const getFingerPoints = (distance) => [
+      { x: x - distance / 2, y },
+      { x: x + distance / 2, y },
+    ];
+    const startPoints = getFingerPoints(PINCH_START_DISTANCE);
+    await pressTouch(startPoints);
+    await moveTouches(startPoints, getFingerPoints(PINCH_START_DISTANCE * scale));
+    await releaseTouch();
+  }
+
+  return { tap, longPress, swipe, longPressAndDrag, pinch, releaseTouch };
+}
