@@ -11,6 +11,7 @@ import (
 
 var migrations = []*gormigrate.Migration{
 	createAccounts,
+	createEntities,
 }
 
 // Run applies the pending migrations in one transaction. The advisory lock makes instances that

@@ -1,16 +1,25 @@
 package app
 
 import (
-	"github.com/google/uuid"
+	"context"
 
 	"thenly/server/internal/auth"
+	"thenly/server/internal/datasync"
 	"thenly/server/internal/httpapi"
+	"thenly/server/internal/pubsub"
 )
 
-type discardPublisher struct{}
-
-func (discardPublisher) PublishSessionEnd(uuid.UUID) {}
-
 func (a *App) wireSync() (*httpapi.SyncHandler, auth.SessionEndPublisher, error) {
-	return &httpapi.SyncHandler{}, discardPublisher{}, nil
+	broker := pubsub.NewBroker(a.Redis, a.Config.RedisPrefix, a.Logger)
+	service, err := datasync.NewService(a.DB, a.Clock, broker)
+	if err != nil {
+		return nil, nil, err
+	}
+	handler := httpapi.NewSyncHandler(service, broker, a.Clock)
+	a.workers = append(a.workers, func(ctx context.Context) error {
+		broker.Run(ctx)
+		handler.CloseSockets()
+		return nil
+	})
+	return handler, broker, nil
 }

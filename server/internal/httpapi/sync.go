@@ -2,29 +2,64 @@ package httpapi
 
 import (
 	"context"
-
-	"github.com/gin-gonic/gin"
+	"encoding/json"
+	"errors"
+	"net/http"
+	"sync"
 
 	"thenly/server/internal/api"
-	"thenly/server/internal/apierror"
-	"thenly/server/internal/auth"
+	"thenly/server/internal/clock"
+	"thenly/server/internal/datasync"
+	"thenly/server/internal/pubsub"
 )
 
-var errSyncUnavailable = apierror.New(api.APIErrorCodeUnavailable, "Sync is unavailable.")
+const defaultPageSize = 1000
 
-// SyncHandler serves the sync routes.
-type SyncHandler struct{}
+// SyncHandler serves the sync routes and the change signal.
+type SyncHandler struct {
+	service *datasync.Service
+	broker  *pubsub.Broker
+	clock   clock.Clock
+
+	shutdown    chan struct{}
+	openSockets sync.WaitGroup
+}
+
+// NewSyncHandler returns a handler. Call CloseSockets once the HTTP server has shut down.
+func NewSyncHandler(service *datasync.Service, broker *pubsub.Broker, clock clock.Clock) *SyncHandler {
+	return &SyncHandler{service: service, broker: broker, clock: clock, shutdown: make(chan struct{})}
+}
 
 // PullChanges serves GET /sync.
-func (*SyncHandler) PullChanges(context.Context, api.PullChangesRequestObject) (api.PullChangesResponseObject, error) {
-	return nil, errSyncUnavailable
+func (h *SyncHandler) PullChanges(ctx context.Context, request api.PullChangesRequestObject) (api.PullChangesResponseObject, error) {
+	limit := defaultPageSize
+	if request.Params.Limit != nil {
+		limit = *request.Params.Limit
+	}
+	page, err := h.service.PullChanges(getRequestContext(ctx), getPrincipal(ctx).UserID, request.Params.Since, limit)
+	if err != nil {
+		return nil, err
+	}
+	return pageResponse{page}, nil
 }
 
 // PushEdits serves POST /sync.
-func (*SyncHandler) PushEdits(context.Context, api.PushEditsRequestObject) (api.PushEditsResponseObject, error) {
-	return nil, errSyncUnavailable
+func (h *SyncHandler) PushEdits(ctx context.Context, request api.PushEditsRequestObject) (api.PushEditsResponseObject, error) {
+	version, err := h.service.PushEdits(getRequestContext(ctx), getPrincipal(ctx).UserID, request.Body.Edits)
+	if rejection, isRejected := errors.AsType[*datasync.RejectionError](err); isRejected {
+		return api.PushEdits422JSONResponse{Rejections: rejection.Rejections}, nil
+	}
+	if err != nil {
+		return nil, err
+	}
+	return api.PushEdits200JSONResponse{Version: version}, nil
 }
 
-func (*SyncHandler) registerEvents(router gin.IRouter, _ *auth.Service, authenticate gin.HandlerFunc) {
-	router.GET("/sync/events", authenticate, func(c *gin.Context) { writeError(c, errSyncUnavailable) })
+// pageResponse replaces the generated response, whose instants vary in length. Those of
+// datasync.Page equal the strings that the app pushed, and sort as text.
+type pageResponse struct{ page *datasync.Page }
+
+func (r pageResponse) VisitPullChangesResponse(writer http.ResponseWriter) error {
+	writer.Header().Set("Content-Type", "application/json")
+	return json.NewEncoder(writer).Encode(r.page)
 }

@@ -1,0 +1,114 @@
+package datasync
+
+import (
+	"context"
+	"database/sql"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"thenly/server/internal/api"
+	"thenly/server/internal/model"
+)
+
+// Page is the ChangePage of openapi.yaml.
+type Page struct {
+	Cursor       int64              `json:"cursor"`
+	HasMore      bool               `json:"hasMore"`
+	IsReset      bool               `json:"isReset"`
+	ServerTime   int64              `json:"serverTime"`
+	User         api.User           `json:"user"`
+	Projects     []model.Project    `json:"projects"`
+	Tasks        []model.Task       `json:"tasks"`
+	Dependencies []model.Dependency `json:"dependencies"`
+	Tags         []model.Tag        `json:"tags"`
+	Places       []model.Place      `json:"places"`
+	Tombstones   []model.Tombstone  `json:"tombstones"`
+}
+
+// change locates one changed row.
+type change struct {
+	TableName string
+	Version   int64
+}
+
+// Each branch has its own limit, so that every plan reads at most that many index entries.
+const listChangesSQL = `
+	(SELECT 'projects' AS table_name, version FROM projects ` + firstChangesSQL + `)
+	UNION ALL (SELECT 'tasks', version FROM tasks ` + firstChangesSQL + `)
+	UNION ALL (SELECT 'dependencies', version FROM dependencies ` + firstChangesSQL + `)
+	UNION ALL (SELECT 'tags', version FROM tags ` + firstChangesSQL + `)
+	UNION ALL (SELECT 'places', version FROM places ` + firstChangesSQL + `)
+	UNION ALL (SELECT 'tombstones', version FROM tombstones ` + firstChangesSQL + `)
+	ORDER BY version LIMIT @limit`
+
+const firstChangesSQL = "WHERE owner_id = @owner AND version > @since ORDER BY version LIMIT @limit"
+
+// snapshotOptions makes a page's queries agree. Under READ COMMITTED, a push between two of them
+// would move rows past the cursor unseen.
+var snapshotOptions = &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true}
+
+// PullChanges returns the first limit records and tombstones whose version is above since.
+func (s *Service) PullChanges(ctx context.Context, userID uuid.UUID, since int64, limit int) (*Page, error) {
+	page := &Page{
+		Projects:     []model.Project{},
+		Tasks:        []model.Task{},
+		Dependencies: []model.Dependency{},
+		Tags:         []model.Tag{},
+		Places:       []model.Place{},
+		Tombstones:   []model.Tombstone{},
+	}
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		return page.load(tx, userID, since, limit)
+	}, snapshotOptions)
+	if err != nil {
+		return nil, fmt.Errorf("pull changes since %d for user %s: %w", since, userID, err)
+	}
+	page.ServerTime = s.clock.Now().UnixMilli()
+	return page, nil
+}
+
+func (p *Page) load(tx *gorm.DB, userID uuid.UUID, since int64, limit int) error {
+	user, err := model.FindUser(tx, userID)
+	if err != nil {
+		return err
+	}
+	p.User, p.Cursor, p.IsReset = user.ToAPI(), user.Version, since > user.Version
+	if p.IsReset {
+		since = 0
+	}
+	if since == user.Version {
+		return nil
+	}
+
+	var changes []change
+	parameters := map[string]any{"owner": userID, "since": since, "limit": limit + 1}
+	if err := tx.Raw(listChangesSQL, parameters).Scan(&changes).Error; err != nil {
+		return err
+	}
+	if p.HasMore = len(changes) > limit; p.HasMore {
+		changes = changes[:limit]
+		p.Cursor = changes[limit-1].Version
+	}
+
+	for tableName, rows := range map[string]any{
+		"projects":     &p.Projects,
+		"tasks":        &p.Tasks,
+		"dependencies": &p.Dependencies,
+		"tags":         &p.Tags,
+		"places":       &p.Places,
+		"tombstones":   &p.Tombstones,
+	} {
+		if !slices.ContainsFunc(changes, func(c change) bool { return c.TableName == tableName }) {
+			continue
+		}
+		err := tx.Omit("field_timestamps").Where("owner_id = ? AND version > ? AND version <= ?", userID, since, p.Cursor).
+			Order("version").Find(rows).Error
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}

@@ -1,0 +1,97 @@
+package datasync
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"thenly/server/internal/api"
+	"thenly/server/internal/model"
+)
+
+const insertAppliedEditsSQL = `
+	INSERT INTO applied_edits (owner_id, id) SELECT ?::uuid, unnest(?::uuid[])
+	ON CONFLICT DO NOTHING RETURNING id`
+
+// PushEdits applies all of the edits, in order, and returns the user's version. If any is refused,
+// it applies none and returns a *RejectionError.
+func (s *Service) PushEdits(ctx context.Context, userID uuid.UUID, edits []api.Edit) (int64, error) {
+	parsedEdits := s.parseEdits(edits)
+	var oldVersion, newVersion int64
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		user, err := model.LockUser(tx, userID)
+		if err != nil {
+			return err
+		}
+		oldVersion = user.Version
+		err = s.applyNewEdits(tx, user, parsedEdits)
+		newVersion = user.Version
+		return err
+	})
+	if err != nil {
+		return 0, fmt.Errorf("push %d edits for user %s: %w", len(edits), userID, err)
+	}
+	if newVersion > oldVersion {
+		s.publisher.PublishVersion(userID, newVersion)
+	}
+	return newVersion, nil
+}
+
+func (s *Service) parseEdits(edits []api.Edit) []pendingEdit {
+	parsedEdits := make([]pendingEdit, len(edits))
+	for index, edit := range edits {
+		values, err := s.schemas[edit.EntityType].parseFields(edit)
+		parsedEdits[index] = pendingEdit{Edit: edit, values: values, parseError: err}
+	}
+	return parsedEdits
+}
+
+// applyNewEdits requires the user's row lock.
+func (s *Service) applyNewEdits(tx *gorm.DB, user *model.User, parsedEdits []pendingEdit) error {
+	edits, err := recordNewEdits(tx, user.ID, parsedEdits)
+	if err != nil || len(edits) == 0 {
+		return err
+	}
+	now := s.clock.Now().Truncate(time.Millisecond)
+	for index := range edits {
+		edits[index].Timestamp = min(edits[index].Timestamp, now.UnixMilli())
+	}
+	if err := checkEntitlement(user, edits, now); err != nil {
+		return err
+	}
+	b := newBatch(user, now)
+	if err := b.load(tx, edits); err != nil {
+		return err
+	}
+	if err := b.applyEdits(edits, s.schemas); err != nil {
+		return err
+	}
+	return b.save(tx)
+}
+
+// recordNewEdits stores the edits' ids and returns the edits whose id was not yet stored.
+func recordNewEdits(tx *gorm.DB, userID uuid.UUID, edits []pendingEdit) ([]pendingEdit, error) {
+	ids := make(model.UUIDArray, len(edits))
+	for index, edit := range edits {
+		ids[index] = edit.ID
+	}
+	var insertedIDs []string
+	if err := tx.Raw(insertAppliedEditsSQL, userID, ids).Scan(&insertedIDs).Error; err != nil {
+		return nil, err
+	}
+	isNew := make(map[string]bool, len(insertedIDs))
+	for _, id := range insertedIDs {
+		isNew[id] = true
+	}
+	newEdits := make([]pendingEdit, 0, len(insertedIDs))
+	for _, edit := range edits {
+		if id := edit.ID.String(); isNew[id] {
+			newEdits = append(newEdits, edit)
+			delete(isNew, id)
+		}
+	}
+	return newEdits, nil
+}
