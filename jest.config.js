@@ -11,6 +11,8 @@ const UNTRANSPILED_PACKAGES = [
   '@reduxjs/toolkit',
   'immer',
   'react-redux',
+  'yaml',
+  'immutable',
 ];
 
 // Tests in these directories need no React Native, so they run once, on Node.
@@ -58,6 +60,9 @@ module.exports = {
     createPhoneProject('ios'),
     createPhoneProject('android'),
     createNodeProject('integration', ['<rootDir>/test/(contract|simulation|print)/**/*.test.js']),
-    createNodeProject('e2e', ['<rootDir>/test/e2e/**/*.test.js']),
+    createNodeProject('e2e', ['<rootDir>/test/e2e/**/*.test.js'], {
+      globalSetup: '<rootDir>/test/helpers/preview/globalSetup.js',
+      globalTeardown: '<rootDir>/test/helpers/preview/globalTeardown.js',
+    }),
   ],
 };

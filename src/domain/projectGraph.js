@@ -83,3 +83,13 @@ export function canAddDependency(graph, fromTaskId, toTaskId) {
     !getDescendantIds(graph, toTaskId).has(fromTaskId)
   );
 }
+
+/** Returns the missing links that keep the order of the tasks around `taskId` once it is deleted. */
+export function listBridgingLinks(graph, taskId) {
+  return graph.incomingByTaskId.get(taskId).flatMap(({ fromTaskId }) =>
+    graph.outgoingByTaskId
+      .get(taskId)
+      .filter(({ toTaskId }) => !hasDependency(graph, fromTaskId, toTaskId))
+      .map(({ toTaskId }) => ({ fromTaskId, toTaskId })),
+  );
+}

@@ -1,0 +1,36 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { registerRootComponent } from 'expo';
+import { TextInput } from 'react-native';
+
+import { App } from '../App';
+import { loadApp } from '../src/store/actions/appActions';
+import { startSession } from '../src/store/actions/sessionActions';
+import { createAppStore } from '../src/store/createAppStore';
+import { selectAccountId } from '../src/store/slices/sessionSlice';
+import { DevPanel } from './panel/DevPanel';
+import { createPreviewServices } from './services/createPreviewServices';
+
+// The bottom sheet calls this method of React Native, which react-native-web lacks.
+TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+
+/** A browser driver sets `previewOptions` before the page loads, and then uses `preview`. */
+async function startPreview({ session, ...options }) {
+  const services = await createPreviewServices(options);
+  const store = createAppStore(services);
+  const navigationRef = createNavigationContainerRef();
+
+  store.dispatch(loadApp());
+  if (session && selectAccountId(store.getState()) === null) {
+    await store.dispatch(startSession(session));
+  }
+
+  registerRootComponent(() => (
+    <>
+      <App services={services} store={store} navigationRef={navigationRef} />
+      <DevPanel services={services} store={store} />
+    </>
+  ));
+  globalThis.preview = { services, store, navigation: navigationRef };
+}
+
+startPreview({ apiUrl: process.env.EXPO_PUBLIC_API_URL, ...globalThis.previewOptions });

@@ -1,0 +1,51 @@
+import { createCrypto } from '../../src/services/crypto';
+import { createLocale } from '../../src/services/locale';
+import { createServer } from '../../src/services/server';
+import { createFakeBilling } from '../../test/fakes/billing';
+import { createFakeClock } from '../../test/fakes/clock';
+import {
+  createFakeHaptics,
+  createFakeLifecycle,
+  createFakeLinks,
+  createFakeOrientation,
+} from '../../test/fakes/device';
+import { createFakeLocation } from '../../test/fakes/location';
+import { createFakeNotifier } from '../../test/fakes/notifier';
+import { createFakeWidget } from '../../test/fakes/widget';
+import {
+  createBrowserConnectivity,
+  createBrowserTokenStorage,
+  createPopupAuthBrowser,
+} from './browser';
+import { openBrowserDatabase } from './database';
+import { PreviewDatePicker } from './DatePicker';
+import { createBrowserFiles } from './files';
+import { PreviewPlaceMap } from './PlaceMap';
+import { createBrowserPrinter } from './printer';
+
+export async function createPreviewServices({ apiUrl, now }) {
+  return {
+    authBrowser: createPopupAuthBrowser(),
+    billing: createFakeBilling(),
+    clock: createFakeClock(now),
+    connectivity: createBrowserConnectivity(),
+    crashReporter: { recordError: (error) => console.error(error), setUserId() {} },
+    crypto: createCrypto(),
+    database: await openBrowserDatabase(),
+    DatePicker: PreviewDatePicker,
+    files: createBrowserFiles(),
+    haptics: createFakeHaptics(),
+    lifecycle: createFakeLifecycle(),
+    links: createFakeLinks(),
+    locale: createLocale(),
+    location: createFakeLocation(),
+    notifier: createFakeNotifier(),
+    orientation: createFakeOrientation(),
+    PlaceMap: PreviewPlaceMap,
+    printer: createBrowserPrinter(),
+    server: createServer(apiUrl),
+    splashScreen: { hide() {} },
+    tokenStorage: createBrowserTokenStorage(),
+    widget: createFakeWidget(),
+  };
+}

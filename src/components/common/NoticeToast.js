@@ -1,0 +1,68 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { undoNotice } from '../../store/actions/writeActions';
+import { noticeClosed, selectNotice } from '../../store/slices/noticeSlice';
+import { sizes } from '../../ui/theme';
+import { NoticeCard } from './NoticeCard';
+
+const NOTICE_DURATION = 5000;
+// Clears the tab bar, and the floating button or bottom button of the other screens.
+const BOTTOM_CLEARANCE = 68;
+
+const TOAST_CONFIG = {
+  notice: ({ isVisible, props }) => (
+    <View aria-hidden={!isVisible} style={[styles.container, !isVisible && styles.hidden]}>
+      <NoticeCard {...props} />
+    </View>
+  ),
+};
+
+/** Shows the store's notice, and closes it after a while or when it is swiped away. */
+export function NoticeToast() {
+  const dispatch = useDispatch();
+  const insets = useSafeAreaInsets();
+  const notice = useSelector(selectNotice);
+
+  useEffect(() => {
+    if (notice === null) {
+      Toast.hide();
+      return undefined;
+    }
+
+    const { id, kind, message, emphasis, heldEditIds, undoDrafts } = notice;
+    const closeNotice = () => dispatch(noticeClosed(id));
+    Toast.show({
+      type: 'notice',
+      onHide: closeNotice,
+      props: {
+        kind,
+        message,
+        emphasis,
+        actionLabel: (heldEditIds ?? undoDrafts) && 'Undo',
+        onAction: () => dispatch(undoNotice(id)),
+      },
+    });
+    AccessibilityInfo.announceForAccessibility(message);
+    // The library's own timer is cancelled by a touch, which would hold a delete indefinitely.
+    const timer = setTimeout(closeNotice, NOTICE_DURATION);
+    return () => clearTimeout(timer);
+  }, [dispatch, notice]);
+
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      autoHide={false}
+      bottomOffset={Math.max(insets.bottom, sizes.screenMargin) + BOTTOM_CLEARANCE}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { width: '100%', paddingHorizontal: sizes.screenMargin },
+  hidden: { pointerEvents: 'none' },
+});

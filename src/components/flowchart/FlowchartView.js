@@ -1,0 +1,3 @@
+export function FlowchartView() {
+  return null;
+}

@@ -1,0 +1,50 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CalendarDaysIcon, CircleCheckIcon, SettingsIcon, WorkflowIcon } from '../../ui/icons';
+import { fonts } from '../../ui/theme';
+import { useColors } from '../../ui/useTheme';
+import { ActualTasksScreen } from '../actual/ActualTasksScreen';
+import { AgendaScreen } from '../agenda/AgendaScreen';
+import { ProjectsScreen } from '../projects/ProjectsScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
+
+const Tab = createBottomTabNavigator();
+
+const TAB_BAR_HEIGHT = 56;
+
+const TABS = [
+  { name: 'Actual', component: ActualTasksScreen, Icon: CircleCheckIcon },
+  { name: 'Agenda', component: AgendaScreen, Icon: CalendarDaysIcon },
+  { name: 'Projects', component: ProjectsScreen, Icon: WorkflowIcon },
+  { name: 'Settings', component: SettingsScreen, Icon: SettingsIcon },
+];
+
+export function TabNavigator() {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        freezeOnBlur: true,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 14 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2, elevation: 0 },
+      }}
+    >
+      {TABS.map(({ name, component, Icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            tabBarAccessibilityLabel: `${name} tab`,
+            tabBarIcon: ({ color }) => <Icon size={25} color={color} />,
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

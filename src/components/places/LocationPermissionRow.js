@@ -1,0 +1,3 @@
+export function LocationPermissionRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlaceChoiceSheet() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProjectFormSheet() {
+  return null;
+}

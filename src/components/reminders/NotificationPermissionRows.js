@@ -1,0 +1,3 @@
+export function NotificationPermissionRows() {
+  return null;
+}

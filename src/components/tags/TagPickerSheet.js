@@ -1,0 +1,3 @@
+export function TagPickerSheet() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function duplicateProject() {
+  return () => null;
+}

@@ -1,0 +1,3 @@
+export function reconcileGeofences() {
+  return async () => {};
+}

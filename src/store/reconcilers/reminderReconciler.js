@@ -1,0 +1,3 @@
+export function reconcileReminders() {
+  return async () => {};
+}

@@ -1,0 +1,3 @@
+export function reconcileWidget() {
+  return async () => {};
+}

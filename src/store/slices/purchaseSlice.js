@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const purchaseSlice = createSlice({ name: 'purchase', initialState: {}, reducers: {} });

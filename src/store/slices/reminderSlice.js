@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const reminderSlice = createSlice({ name: 'reminder', initialState: {}, reducers: {} });

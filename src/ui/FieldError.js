@@ -1,0 +1,10 @@
+import { AppText } from './AppText';
+
+export function FieldError({ message, style }) {
+  if (!message) return null;
+  return (
+    <AppText role="alert" aria-live="polite" variant="captionStrong" color="danger" style={style}>
+      {message}
+    </AppText>
+  );
+}

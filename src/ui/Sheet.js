@@ -1,0 +1,126 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  useBottomSheetTimingConfigs,
+} from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useRef } from 'react';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { durations, radii } from './theme';
+import { createThemedStyles } from './useTheme';
+
+const MAX_WIDTH = 560;
+const TOP_GAP = 12;
+
+/**
+ * A bottom sheet that opens when it mounts and closes when it unmounts. `onClose` must unmount it.
+ * Its children render in a portal: keep a form's state in a child, so that typing does not lag.
+ * @param {object} props
+ * @param {boolean} [props.hasOwnList] The child is a sheet list, and the sheet has a fixed height.
+ * @param {() => void} [props.onCloseRequest] When set, the backdrop and the back button call it
+ *   instead of closing, and dragging does not close. For sheets that hold unsaved text.
+ */
+export function Sheet({ title, onClose, onCloseRequest, hasOwnList = false, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const animationConfigs = useBottomSheetTimingConfigs({ duration: durations.medium });
+  const modalRef = useRef(null);
+  const isMountedRef = useRef(false);
+  const isGuarded = onCloseRequest !== undefined;
+  const requestClose = onCloseRequest ?? onClose;
+  const requestCloseRef = useRef(requestClose);
+
+  useEffect(() => {
+    requestCloseRef.current = requestClose;
+  });
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    Keyboard.dismiss();
+    modalRef.current.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestCloseRef.current();
+      return true;
+    });
+    return () => {
+      isMountedRef.current = false;
+      subscription.remove();
+    };
+  }, []);
+
+  // The modal reports its dismissal after the closing animation, when another sheet may be open.
+  function handleDismiss() {
+    if (isMountedRef.current) onClose();
+  }
+
+  // Its identity is stable, because a new function would remount the backdrop on every render.
+  const renderBackdrop = useCallback(
+    (backdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.45}
+        accessibilityLabel="Close"
+        pressBehavior={isGuarded ? 0 : 'close'}
+        onPress={isGuarded ? () => requestCloseRef.current() : undefined}
+      />
+    ),
+    [isGuarded],
+  );
+
+  const heading = title && (
+    <AppText role="heading" variant="cardTitle" numberOfLines={3}>
+      {title}
+    </AppText>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      stackBehavior="push"
+      animationConfigs={animationConfigs}
+      topInset={insets.top + TOP_GAP}
+      snapPoints={hasOwnList ? ['85%'] : undefined}
+      enableDynamicSizing={!hasOwnList}
+      enablePanDownToClose={!isGuarded}
+      enableBlurKeyboardOnGesture
+      keyboardBlurBehavior="restore"
+      onDismiss={handleDismiss}
+      style={{ marginHorizontal: Math.max(0, (window.width - MAX_WIDTH) / 2) }}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      backdropComponent={renderBackdrop}
+    >
+      {hasOwnList ? (
+        <View aria-modal onAccessibilityEscape={requestClose} style={styles.listContent}>
+          {heading}
+          {children}
+        </View>
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            aria-modal
+            onAccessibilityEscape={requestClose}
+            style={[styles.content, { paddingBottom: Math.max(insets.bottom, 16) }]}
+          >
+            {heading}
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: { backgroundColor: colors.surface, borderRadius: radii.sheet },
+  handle: { width: 38, height: 5, backgroundColor: colors.track },
+  content: { paddingHorizontal: 20, paddingTop: 4, gap: 14 },
+  listContent: { flex: 1, paddingHorizontal: 20, paddingTop: 4, gap: 14 },
+}));
