@@ -75,16 +75,17 @@ func createApp(ctx context.Context, cfg config.Config) (*app.App, error) {
 	if err := ensureDatabase(ctx, cfg.DatabaseURL); err != nil {
 		return nil, err
 	}
-	clock := &clocktest.Clock{}
+	clock, inbox := &clocktest.Clock{}, &printingInbox{}
 	instance, err := app.New(ctx, cfg, app.Dependencies{
 		Logger:       slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: cfg.LogLevel})),
 		Clock:        clock,
+		MailSender:   inbox,
 		PasswordCost: bcrypt.MinCost,
 	})
 	if err != nil {
 		return nil, err
 	}
-	(&devHandler{app: instance, clock: clock}).registerRoutes()
+	(&devHandler{app: instance, clock: clock, inbox: inbox}).registerRoutes()
 
 	testLogin := accountRequest{Email: testLoginEmail, Password: testLoginPassword, TrialStartedAt: new(clock.Now())}
 	if _, err := upsertAccount(ctx, instance, testLogin); err != nil {

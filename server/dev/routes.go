@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"net"
 	"net/http"
+	"strings"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -19,6 +20,7 @@ import (
 type devHandler struct {
 	app   *app.App
 	clock *clocktest.Clock
+	inbox *printingInbox
 }
 
 func (h *devHandler) registerRoutes() {
@@ -26,6 +28,7 @@ func (h *devHandler) registerRoutes() {
 	group.POST("/accounts", serveJSON(h.saveAccount))
 	group.POST("/sessions", serveJSON(h.createSession))
 	group.POST("/clock", serveJSON(h.setClock))
+	group.GET("/mail", h.getLatestMail)
 }
 
 // requireLoopback uses the connection's address, which no header can change.
@@ -88,4 +91,14 @@ func (h *devHandler) setClock(c *gin.Context) (any, error) {
 	}
 	h.clock.SetOffset(time.Duration(*request.OffsetMs) * time.Millisecond)
 	return gin.H{"serverTime": h.clock.Now().UnixMilli()}, nil
+}
+
+// getLatestMail answers 404 until the mail job has run.
+func (h *devHandler) getLatestMail(c *gin.Context) {
+	messages := h.inbox.GetMessages(strings.ToLower(c.Query("to")))
+	if len(messages) == 0 {
+		c.JSON(http.StatusNotFound, api.APIError{Code: api.APIErrorCodeNotFound, Message: fmt.Sprintf("no mail to %q", c.Query("to"))})
+		return
+	}
+	c.JSON(http.StatusOK, messages[len(messages)-1])
 }

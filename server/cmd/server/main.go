@@ -4,19 +4,29 @@ package main
 import (
 	"context"
 	"errors"
+	"fmt"
 	"log/slog"
 	"os"
 	"os/signal"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/redis/go-redis/v9"
 
 	"thenly/server/internal/app"
 	"thenly/server/internal/clock"
 	"thenly/server/internal/config"
+	"thenly/server/internal/mail"
 )
 
 const passwordCost = 12
+
+// redisLogger keeps go-redis's own messages in the structured log.
+type redisLogger struct{ *slog.Logger }
+
+func (l redisLogger) Printf(ctx context.Context, format string, args ...any) {
+	l.WarnContext(ctx, fmt.Sprintf(format, args...))
+}
 
 func main() {
 	if err := runServer(); err != nil {
@@ -29,14 +39,26 @@ func runServer() error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
-	cfg, err := config.Load(env.ToMap(os.Environ()))
+	environment := env.ToMap(os.Environ())
+	cfg, configErr := config.Load(environment)
+	smtpConfig, smtpConfigErr := config.LoadSMTP(environment)
+	if err := errors.Join(configErr, smtpConfigErr); err != nil {
+		return err
+	}
+	mailSender, err := mail.NewSMTPSender(smtpConfig)
 	if err != nil {
 		return err
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel}))
 	slog.SetDefault(logger)
+	redis.SetLogger(redisLogger{logger})
 
-	instance, err := app.New(ctx, cfg, app.Dependencies{Logger: logger, Clock: clock.System{}, PasswordCost: passwordCost})
+	instance, err := app.New(ctx, cfg, app.Dependencies{
+		Logger:       logger,
+		Clock:        clock.System{},
+		MailSender:   mailSender,
+		PasswordCost: passwordCost,
+	})
 	if err != nil {
 		return err
 	}

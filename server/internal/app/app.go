@@ -16,6 +16,10 @@ import (
 	"thenly/server/internal/config"
 	"thenly/server/internal/database"
 	"thenly/server/internal/httpapi"
+	"thenly/server/internal/jobs"
+	"thenly/server/internal/mail"
+	"thenly/server/internal/pages"
+	"thenly/server/internal/ratelimit"
 	"thenly/server/migrations"
 )
 
@@ -23,6 +27,8 @@ import (
 type Dependencies struct {
 	Logger *slog.Logger
 	Clock  clock.Clock
+	// MailSender delivers the queued mail.
+	MailSender mail.Sender
 	// PasswordCost is the bcrypt cost of new password hashes.
 	PasswordCost int
 }
@@ -33,6 +39,7 @@ type App struct {
 	Config config.Config
 	DB     *gorm.DB
 	Redis  *redis.Client
+	Jobs   *jobs.Runner
 	Auth   *auth.Service
 	Router *gin.Engine
 
@@ -55,7 +62,7 @@ func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*Ap
 	if err := migrations.Run(ctx, db); err != nil {
 		return nil, errors.Join(err, a.Close())
 	}
-	if err := a.wireRoutes(); err != nil {
+	if err := a.wireServices(); err != nil {
 		return nil, errors.Join(err, a.Close())
 	}
 	return a, nil
@@ -66,22 +73,37 @@ func (a *App) Close() error {
 	return errors.Join(a.Redis.Close(), database.Close(a.DB))
 }
 
-func (a *App) wireRoutes() error {
+func (a *App) wireServices() error {
+	a.Jobs = jobs.NewRunner(a.Redis, a.Config.RedisPrefix, a.Logger)
+	a.workers = append(a.workers, a.Jobs.Run)
+
 	syncHandler, publisher, err := a.wireSync()
 	if err != nil {
 		return err
 	}
-	a.Auth = &auth.Service{DB: a.DB, Clock: a.Clock, Secret: []byte(a.Config.JWTSecret), Publisher: publisher, PasswordCost: a.PasswordCost}
+	if err := a.wireAccounts(publisher); err != nil {
+		return err
+	}
+	purchaseHandler, err := a.wirePurchases()
+	if err != nil {
+		return err
+	}
+	limiter := ratelimit.NewLimiter(a.Redis, a.Config.RedisPrefix, a.Config.RateLimitFactor, a.Logger)
 	a.Router, err = httpapi.NewRouter(httpapi.Options{
 		Logger:         a.Logger,
 		CORSOrigins:    a.Config.CORSOrigins,
 		TrustedProxies: a.Config.TrustedProxies,
 		DB:             a.DB,
 		Auth:           a.Auth,
+		Limiter:        limiter,
 		Sync:           syncHandler,
-		Purchases:      &httpapi.PurchaseHandler{},
+		Purchases:      purchaseHandler,
 	})
-	return err
+	if err != nil {
+		return err
+	}
+	(&pages.Handler{Auth: a.Auth, Limiter: limiter, RedirectURIs: a.Config.RedirectURIs}).RegisterRoutes(a.Router)
+	return nil
 }
 
 // Gin's debug mode, its default, prints unstructured lines to standard output.

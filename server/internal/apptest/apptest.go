@@ -20,6 +20,7 @@ import (
 	"thenly/server/internal/app"
 	"thenly/server/internal/clock/clocktest"
 	"thenly/server/internal/config"
+	"thenly/server/internal/mail/mailtest"
 	"thenly/server/internal/model"
 	"thenly/server/internal/testenv"
 )
@@ -29,6 +30,8 @@ type Server struct {
 	*app.App
 	URL   string
 	Clock *clocktest.Clock
+	// Inbox receives the mail of this instance and its peers.
+	Inbox *mailtest.Inbox
 	// Stop shuts the instance down before the test ends.
 	Stop func()
 
@@ -50,18 +53,18 @@ func Start(t testing.TB, options ...Option) *Server {
 		"JWT_SECRET":         "a-test-secret-of-at-least-32-bytes",
 	})
 	require.NoError(t, err)
-	return startInstance(t, cfg, &clocktest.Clock{}, options)
+	return startInstance(t, cfg, &clocktest.Clock{}, &mailtest.Inbox{}, options)
 }
 
 // StartPeer runs another instance with the same database, Redis prefix and clock.
 func (s *Server) StartPeer(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	return startInstance(t, s.Config, s.Clock, options)
+	return startInstance(t, s.Config, s.Clock, s.Inbox, options)
 }
 
-func startInstance(t testing.TB, cfg config.Config, clock *clocktest.Clock, options []Option) *Server {
+func startInstance(t testing.TB, cfg config.Config, clock *clocktest.Clock, inbox *mailtest.Inbox, options []Option) *Server {
 	t.Helper()
-	dependencies := app.Dependencies{Logger: testenv.NewLogger(t), Clock: clock, PasswordCost: bcrypt.MinCost}
+	dependencies := app.Dependencies{Logger: testenv.NewLogger(t), Clock: clock, MailSender: inbox, PasswordCost: bcrypt.MinCost}
 	for _, applyOption := range options {
 		applyOption(&cfg, &dependencies)
 	}
@@ -81,7 +84,7 @@ func startInstance(t testing.TB, cfg config.Config, clock *clocktest.Clock, opti
 		require.NoError(t, instance.Close())
 	})
 	t.Cleanup(stop)
-	return &Server{App: instance, URL: "http://" + listener.Addr().String(), Clock: clock, Stop: stop, client: client}
+	return &Server{App: instance, URL: "http://" + listener.Addr().String(), Clock: clock, Inbox: inbox, Stop: stop, client: client}
 }
 
 // CreateAccount inserts an account without a password and signs it in, which starts its trial.

@@ -13,8 +13,8 @@ import (
 const (
 	// MinPasswordLength counts code points.
 	MinPasswordLength = 8
-	// maxPasswordBytes is bcrypt's limit. Hashing refuses more, but comparing ignores the excess.
-	maxPasswordBytes = 72
+	// MaxPasswordBytes is bcrypt's limit. Hashing refuses more, but comparing ignores the excess.
+	MaxPasswordBytes = 72
 	maxEmailBytes    = 254
 )
 
@@ -22,7 +22,7 @@ const (
 var (
 	ErrInvalidEmail     = errors.New("email is not a valid address")
 	ErrPasswordTooShort = fmt.Errorf("password has fewer than %d code points", MinPasswordLength)
-	ErrPasswordTooLong  = fmt.Errorf("password has more than %d bytes", maxPasswordBytes)
+	ErrPasswordTooLong  = fmt.Errorf("password has more than %d bytes", MaxPasswordBytes)
 )
 
 // ParseEmail returns the trimmed, lower-case address that identifies an account.
@@ -43,7 +43,7 @@ func ValidatePassword(password string) error {
 	if utf8.RuneCountInString(password) < MinPasswordLength {
 		return ErrPasswordTooShort
 	}
-	if len(password) > maxPasswordBytes {
+	if len(password) > MaxPasswordBytes {
 		return ErrPasswordTooLong
 	}
 	return nil
@@ -59,4 +59,16 @@ func (s *Service) HashPassword(password string) (string, error) {
 		return "", fmt.Errorf("hash password: %w", err)
 	}
 	return string(hash), nil
+}
+
+// comparePassword takes as long for an empty hash, which is an unknown account, as for a real one.
+func (s *Service) comparePassword(hash, password string) bool {
+	if len(password) > MaxPasswordBytes {
+		return false
+	}
+	if hash == "" {
+		_, _ = bcrypt.GenerateFromPassword([]byte(password), s.PasswordCost)
+		return false
+	}
+	return bcrypt.CompareHashAndPassword([]byte(hash), []byte(password)) == nil
 }

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"thenly/server/internal/clock"
+	"thenly/server/internal/mail"
 )
 
 // SessionEndPublisher tells every instance to check the sessions of a user's sockets.
@@ -22,6 +23,7 @@ type Service struct {
 	Clock     clock.Clock
 	Secret    []byte
 	Publisher SessionEndPublisher
+	Mail      mail.Sender
 	// PasswordCost is the bcrypt cost of new hashes.
 	PasswordCost int
 }

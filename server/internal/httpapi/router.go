@@ -15,6 +15,7 @@ import (
 	"thenly/server/internal/api"
 	"thenly/server/internal/apierror"
 	"thenly/server/internal/auth"
+	"thenly/server/internal/ratelimit"
 )
 
 // minGzipBytes leaves responses that fit in one packet uncompressed.
@@ -27,6 +28,7 @@ type Options struct {
 	TrustedProxies []string
 	DB             *gorm.DB
 	Auth           *auth.Service
+	Limiter        *ratelimit.Limiter
 	Sync           *SyncHandler
 	Purchases      *PurchaseHandler
 }
@@ -68,6 +70,7 @@ func NewRouter(options Options) (*gin.Engine, error) {
 	group := router.Group("",
 		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minGzipBytes)),
 		disableCaching,
+		limitRate(options.Limiter),
 		skipPublicOperations(spec, authenticate),
 		newValidator(spec),
 	)

@@ -36,12 +36,12 @@ const (
 	PurposePasswordReset VerificationPurpose = "password_reset"
 )
 
-// EmailVerification is a mailed code, bound by its token to the form that requested it.
+// EmailVerification is a mailed code, bound by its token to the browser that requested it.
 type EmailVerification struct {
 	TokenHash []byte `gorm:"primaryKey"`
 	Purpose   VerificationPurpose
 	Email     string
-	// CodeHash is nil when no code can match: none was mailed, or it has been used.
+	// CodeHash is nil when the mail contained no code, so that none matches.
 	CodeHash []byte
 	// PasswordHash is the password chosen at sign-up.
 	PasswordHash string

@@ -1,0 +1,26 @@
+package config
+
+import (
+	"fmt"
+
+	"github.com/caarlos0/env/v11"
+)
+
+// SMTP holds the mail settings, which only the production entry point needs.
+type SMTP struct {
+	Host     string `env:"SMTP_HOST,notEmpty"`
+	Port     uint16 `env:"SMTP_PORT" envDefault:"587"`
+	Security string `env:"SMTP_SECURITY" envDefault:"starttls"`
+	Username string `env:"SMTP_USERNAME"`
+	Password string `env:"SMTP_PASSWORD"`
+	From     string `env:"MAIL_FROM,notEmpty"`
+}
+
+// LoadSMTP parses the mail settings in environment.
+func LoadSMTP(environment map[string]string) (SMTP, error) {
+	cfg, err := env.ParseAsWithOptions[SMTP](env.Options{Environment: environment})
+	if err != nil {
+		return SMTP{}, fmt.Errorf("read mail configuration: %w", err)
+	}
+	return cfg, nil
+}
