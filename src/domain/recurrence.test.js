@@ -6,7 +6,7 @@ import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWe
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { getISODay } from 'date-fns/getISODay';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createAnchor, getNextDueAt, listOccurrences } from './recurrence';
 import cases from './recurrence.cases.json';

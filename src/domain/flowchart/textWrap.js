@@ -62,14 +62,22 @@ export function truncateText(text, options) {
   return wrapText(text, { ...options, maxLineCount: 1 }).lines[0] ?? '';
 }
 
-/** @returns {string[]} At most two lines that fit a node, the last with an ellipsis if needed. */
-export function wrapNodeTitle(title, fontWeight) {
+function fitNodeTitle(title, fontWeight) {
   return wrapText(title, {
     width: NODE_WIDTH - 2 * NODE_METRICS.paddingX,
     fontSize: NODE_METRICS.titleFontSize,
     fontWeight,
     maxLineCount: NODE_METRICS.titleBaselines.length,
-  }).lines;
+  });
+}
+
+/** @returns {string[]} At most two lines that fit a node, the last with an ellipsis if needed. */
+export function wrapNodeTitle(title, fontWeight) {
+  return fitNodeTitle(title, fontWeight).lines;
+}
+
+export function isNodeTitleTruncated(title, fontWeight) {
+  return fitNodeTitle(title, fontWeight).isTruncated;
 }
 
 /** Returns as much of a status label as fits a node. */

@@ -4,6 +4,9 @@
  * @property {Edge[]} incoming
  * @property {Edge[]} outgoing
  * @property {number} layer The column within its component.
+ * @property {Edge|null} parentEdge Its edge towards the root of its tree, while layers are assigned.
+ * @property {number} subtreeBalance The outgoing minus the incoming edges of its subtree.
+ * @property {number} visitMark Identifies the last traversal that visited it.
  * @property {import('./layeredGraph').Vertex|null} vertex
  * @property {Component|null} component
  *
@@ -28,7 +31,17 @@
 export function buildGraph(taskIds, dependencies) {
   const nodesByTaskId = new Map();
   const nodes = taskIds.map((taskId) => {
-    const node = { taskId, incoming: [], outgoing: [], layer: 0, vertex: null, component: null };
+    const node = {
+      taskId,
+      incoming: [],
+      outgoing: [],
+      layer: 0,
+      parentEdge: null,
+      subtreeBalance: 0,
+      visitMark: 0,
+      vertex: null,
+      component: null,
+    };
     nodesByTaskId.set(taskId, node);
     return node;
   });

@@ -24,9 +24,10 @@ function arrangeComponent(component, dummyBudget) {
   const layerCount = edges.length === 0 ? 1 : assignLayers(breakCycles(nodes));
   const { layeredEdges, bypassEdges } = partitionEdges(edges, dummyBudget);
   const { vertices, layers } = buildLayeredGraph(nodes, layeredEdges, layerCount);
+  const orderedLayers = reduceCrossings({ vertices, layers }, layeredEdges.length);
   const lanesHeight = assignBypassLanes(bypassEdges, layerCount);
   component.columnCount = layerCount;
-  component.height = assignCoordinates({ vertices, layers: reduceCrossings(layers) }, lanesHeight);
+  component.height = assignCoordinates({ vertices, layers: orderedLayers }, lanesHeight);
 }
 
 /**

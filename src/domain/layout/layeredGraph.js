@@ -7,6 +7,7 @@
  * @property {number} position Its index within its layer, from the top.
  * @property {Vertex[]} predecessors In the previous layer.
  * @property {Vertex[]} successors In the next layer.
+ * @property {number} initialPosition Its position before crossings were reduced.
  * @property {number} sortKey
  * @property {number} y Its vertical centre.
  */
@@ -19,6 +20,7 @@ function addVertex(vertices, layer, isDummy) {
     position: -1,
     predecessors: [],
     successors: [],
+    initialPosition: -1,
     sortKey: 0,
     y: 0,
   };
@@ -52,6 +54,7 @@ function fillLayers(nodes, layerCount) {
       const vertex = pendingVertices.pop();
       if (vertex.position !== -1) continue;
       vertex.position = layers[vertex.layer].push(vertex) - 1;
+      vertex.initialPosition = vertex.position;
       const { successors } = vertex;
       for (let index = successors.length - 1; index >= 0; index--) {
         pendingVertices.push(successors[index]);

@@ -1,34 +1,14 @@
-const SHORTENING_ROUND_COUNT = 2;
+import { minimizeEdgeLengths } from './networkSimplex';
 
-function getEarliestLayer({ incoming }) {
-  let layer = -Infinity;
-  for (let index = 0; index < incoming.length; index++) {
-    const sourceLayer = incoming[index].source.layer;
-    if (sourceLayer > layer) layer = sourceLayer;
+/** Puts `node` in the layer after its latest prerequisite, whose edge becomes its `parentEdge`. */
+function moveToEarliestLayer(node) {
+  const { incoming } = node;
+  let latestEdge = incoming[0];
+  for (let index = 1; index < incoming.length; index++) {
+    if (incoming[index].source.layer > latestEdge.source.layer) latestEdge = incoming[index];
   }
-  return layer + 1;
-}
-
-function getLatestLayer({ outgoing }) {
-  let layer = Infinity;
-  for (let index = 0; index < outgoing.length; index++) {
-    const targetLayer = outgoing[index].target.layer;
-    if (targetLayer < layer) layer = targetLayer;
-  }
-  return layer - 1;
-}
-
-// A node moves to the side with more edges. On a tie it moves both ways in turn, which lets a
-// whole chain follow its last node to the right, and leaves the others as early as possible.
-function shortenEdges(sortedNodes) {
-  for (let index = sortedNodes.length - 1; index >= 0; index--) {
-    const node = sortedNodes[index];
-    if (node.outgoing.length >= node.incoming.length) node.layer = getLatestLayer(node);
-  }
-  for (let index = 0; index < sortedNodes.length; index++) {
-    const node = sortedNodes[index];
-    if (node.incoming.length >= node.outgoing.length) node.layer = getEarliestLayer(node);
-  }
+  node.layer = latestEdge.source.layer + 1;
+  node.parentEdge = latestEdge;
 }
 
 /**
@@ -38,8 +18,22 @@ function shortenEdges(sortedNodes) {
  */
 export function assignLayers(sortedNodes) {
   sortedNodes.forEach((node) => {
-    node.layer = node.incoming.length === 0 ? 0 : getEarliestLayer(node);
+    if (node.incoming.length > 0) moveToEarliestLayer(node);
   });
-  for (let round = 0; round < SHORTENING_ROUND_COUNT; round++) shortenEdges(sortedNodes);
-  return sortedNodes.reduce((lastLayer, node) => Math.max(lastLayer, node.layer), 0) + 1;
+  minimizeEdgeLengths(sortedNodes);
+
+  let firstLayer = Infinity;
+  let lastLayer = -Infinity;
+  sortedNodes.forEach((node) => {
+    // Such a node costs the same in any layer between its neighbours.
+    if (node.incoming.length === node.outgoing.length) moveToEarliestLayer(node);
+    if (node.layer < firstLayer) firstLayer = node.layer;
+    if (node.layer > lastLayer) lastLayer = node.layer;
+  });
+  if (firstLayer !== 0) {
+    sortedNodes.forEach((node) => {
+      node.layer -= firstLayer;
+    });
+  }
+  return lastLayer - firstLayer + 1;
 }
