@@ -1,5 +1,5 @@
 import { get, set } from 'idb-keyval';
-import initSqlJs from 'sql.js/dist/sql-asm-memory-growth';
+import initSqlJs from 'sql.js/dist/sql-asm-memory-growth.js';
 
 const STORAGE_KEY = 'database';
 
