@@ -27,6 +27,10 @@ function getFittingScale({ width, height }, availableHeight) {
   return Math.min(1, AREA.width / width, availableHeight / height);
 }
 
+function sortInReadingOrder(nodes) {
+  return [...nodes].sort((first, second) => first.x - second.x || first.y - second.y);
+}
+
 function createDrawingContext(nodes, options) {
   return {
     ...options,
@@ -42,8 +46,7 @@ function renderWholeFlowchart({ x, y, width, height, nodes, edges }, options) {
     width: width + 2 * OUTLINE_PADDING,
     height: height + 2 * OUTLINE_PADDING,
   };
-  const sortedNodes = [...nodes].sort((first, second) => first.x - second.x || first.y - second.y);
-  const context = createDrawingContext(sortedNodes, options);
+  const context = createDrawingContext(sortInReadingOrder(nodes), options);
 
   // The notes share the page unless that would make a small drawing much smaller still.
   const heightAboveNotes = context.noteRows.reduce((rest, row) => rest - row.height, AREA.height);
@@ -58,7 +61,7 @@ function renderWholeFlowchart({ x, y, width, height, nodes, edges }, options) {
     width: bounds.width * scale,
     height: bounds.height * scale,
   };
-  const drawing = renderTile({ bounds, nodes: sortedNodes, edges }, frame, context);
+  const drawing = renderTile({ bounds, nodes, edges }, frame, context);
   if (!areNotesOnPage) return [drawing, ...paginateRows(context.noteRows, AREA)];
   return [drawing + stackRows(context.noteRows, { x: AREA.x, y: AREA.y + availableHeight })];
 }
@@ -69,7 +72,7 @@ function renderSplitFlowchart(layout, options) {
     height: (AREA.height - 2 * HINT_HEIGHT) / TILE_SCALE,
   });
   const context = createDrawingContext(
-    tiles.flatMap((tile) => tile.nodes),
+    tiles.flatMap((tile) => sortInReadingOrder(tile.nodes)),
     options,
   );
   const pages = tiles.map((tile) => {

@@ -3,6 +3,7 @@ import { listInDependencyOrder } from '../domain/flowchart/dependencyOrder';
 import { getNodeStatus } from '../domain/flowchart/nodeStatus';
 import { measureText } from '../domain/flowchart/textWidth';
 import { wrapText } from '../domain/flowchart/textWrap';
+import { describeTaskState } from '../domain/stateLabels';
 import { lightColors } from '../ui/theme';
 import { assembleDocument, getFilterOpacity, getVisibleGraph } from './document';
 import { buildFileName } from './fileName';
@@ -21,21 +22,21 @@ const TITLE_LINE_HEIGHT = 13;
 const DETAIL_LINE_HEIGHT = 11;
 const DUE_COLUMN_WIDTH = 136;
 
-function describeState({ task, state, blockingTasks }, statusLabel) {
-  if (state === 'actionable') return 'Ready';
+// Unlike the screen, paper names every prerequisite and gives no relative date.
+function describeState(taskView, statusLabel, { now, formats }) {
+  const { state, blockingTasks } = taskView;
   if (state === 'blocked') return `Waits for ${blockingTasks.map(({ title }) => title).join(', ')}`;
-  if (state === 'delegated' && task.delegatedTo) return `With ${task.delegatedTo}`;
-  return state === 'away' ? `At ${statusLabel}` : statusLabel;
+  return state === 'deferred' ? statusLabel : describeTaskState(taskView, now, formats);
 }
 
-function describeTask(taskView, statusLabel, tags) {
+function describeTask(taskView, statusLabel, options) {
   const { task, state, place } = taskView;
   const parts = [
     place !== null && state !== 'away' && `At ${place.name}`,
     task.recurrence !== null && 'Repeats',
-    ...tags.filter((tag) => task.tagIds.includes(tag.id)).map((tag) => `#${tag.name}`),
+    ...options.tags.filter((tag) => task.tagIds.includes(tag.id)).map((tag) => `#${tag.name}`),
   ];
-  return [describeState(taskView, statusLabel), ...parts.filter(Boolean)].join(' · ');
+  return [describeState(taskView, statusLabel, options), ...parts.filter(Boolean)].join(' · ');
 }
 
 function renderDueChip({ dueAt, status }, { now, formats }) {
@@ -55,7 +56,7 @@ function renderDueChip({ dueAt, status }, { now, formats }) {
 
 /** @returns {import('./rowPages').Row} */
 function buildTaskRow({ task, depth }, options) {
-  const { taskViewsById, tags, filter, now, formats } = options;
+  const { taskViewsById, filter, now, formats } = options;
   const taskView = taskViewsById.get(task.id);
   const status = getNodeStatus(taskView, now, formats, formatWeekdayAndDate);
   const isMuted = taskView.state === 'blocked' || taskView.state === 'done';
@@ -70,7 +71,7 @@ function buildTaskRow({ task, depth }, options) {
   const x = badge.x + BADGE_SIZE + BADGE_GAP;
   const width = AREA.width - x - (task.dueAt === null ? 0 : DUE_COLUMN_WIDTH);
   const titleLines = wrapText(task.title, { ...titleFont, width }).lines;
-  const details = describeTask(taskView, status.label, tags);
+  const details = describeTask(taskView, status.label, options);
   const detailLines = wrapText(details, { ...CAPTION_FONT, width, maxLineCount: 2 }).lines;
   const titleBottom = ROW_PADDING + titleLines.length * TITLE_LINE_HEIGHT;
   const height = titleBottom + detailLines.length * DETAIL_LINE_HEIGHT + ROW_PADDING;

@@ -11,7 +11,7 @@ const MAP_CELL = { width: 14, height: 10, gap: 1.5 };
 /** The map shows at most this many tiles to each side of the current one. */
 const MAP_RADIUS = 8;
 
-const HINT_FONT = { ...CAPTION_FONT, fontSize: 7, anchor: 'middle' };
+const HINT_FONT = { ...CAPTION_FONT, fontSize: 7, anchor: 'middle', color: lightColors.primary };
 
 /** Renders a grid in the header that marks where `tile` lies among the pages around it. */
 export function renderPageMap(tile, tiles, area) {

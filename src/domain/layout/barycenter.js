@@ -1,8 +1,8 @@
 /** Up to this size, insertion sort beats a comparator call for each comparison. */
 const INSERTION_SORT_LIMIT = 64;
 
-/** Far below any difference between two barycentres, so it only decides ties. */
-const TIE_BREAK_STEP = 1e-9;
+/** Keys are whole multiples of 1 / KEY_SCALE positions: without a JIT, integers are much faster. */
+const KEY_SCALE = 16_384;
 
 export function assignPositions(layer) {
   for (let position = 0; position < layer.length; position++) layer[position].position = position;
@@ -13,15 +13,27 @@ function sortByKey(layer) {
     layer.sort(
       (first, second) => first.sortKey - second.sortKey || first.position - second.position,
     );
+    assignPositions(layer);
     return;
   }
+  let greatestKey = layer[0].sortKey;
+  let isChanged = false;
   for (let position = 1; position < layer.length; position++) {
     const vertex = layer[position];
     const { sortKey } = vertex;
+    if (sortKey >= greatestKey) {
+      greatestKey = sortKey;
+      continue;
+    }
     let slot = position;
-    for (; slot > 0 && layer[slot - 1].sortKey > sortKey; slot--) layer[slot] = layer[slot - 1];
+    do {
+      layer[slot] = layer[slot - 1];
+      slot--;
+    } while (slot > 0 && layer[slot - 1].sortKey > sortKey);
     layer[slot] = vertex;
+    isChanged = true;
   }
+  if (isChanged) assignPositions(layer);
 }
 
 /**
@@ -32,7 +44,8 @@ function sortByKey(layer) {
  * @param {boolean} reversesTies Reversing the order of ties leads out of a local minimum.
  */
 export function sortByBarycenter(layer, usesPredecessors, reversesTies) {
-  let sortKey = -1;
+  if (layer.length < 2) return;
+  let sortKey = -KEY_SCALE;
   for (let position = 0; position < layer.length; position++) {
     const vertex = layer[position];
     const neighbors = usesPredecessors ? vertex.predecessors : vertex.successors;
@@ -40,11 +53,11 @@ export function sortByBarycenter(layer, usesPredecessors, reversesTies) {
     if (neighborCount > 0) {
       sortKey = neighbors[0].position;
       for (let index = 1; index < neighborCount; index++) sortKey += neighbors[index].position;
-      if (neighborCount > 1) sortKey /= neighborCount;
-      if (reversesTies) sortKey -= position * TIE_BREAK_STEP;
+      sortKey *= KEY_SCALE;
+      if (neighborCount > 1) sortKey = (sortKey / neighborCount) | 0;
+      if (reversesTies) sortKey -= position;
     }
     vertex.sortKey = sortKey;
   }
   sortByKey(layer);
-  assignPositions(layer);
 }

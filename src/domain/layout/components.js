@@ -1,3 +1,5 @@
+import { NODE_HEIGHT } from './dimensions';
+
 /**
  * @typedef {object} Node
  * @property {string} taskId
@@ -7,7 +9,7 @@
  * @property {Edge|null} parentEdge Its edge towards the root of its tree, while layers are assigned.
  * @property {number} subtreeBalance The outgoing minus the incoming edges of its subtree.
  * @property {number} visitMark Identifies the last traversal that visited it.
- * @property {import('./layeredGraph').Vertex|null} vertex
+ * @property {import('./layeredGraph').Vertex|null} vertex Null for a task without links.
  * @property {Component|null} component
  *
  * @typedef {object} Edge
@@ -71,12 +73,22 @@ function markComponent(firstNode, component) {
   }
 }
 
-/** @returns {Component[]} The connected components, in the creation order of their first tasks. */
+/**
+ * @returns {Component[]} The connected components, in the creation order of their first tasks. Each
+ *   has the size of one node until it is arranged.
+ */
 export function findComponents({ nodes, edges }) {
   const components = [];
   nodes.forEach((node) => {
     if (node.component === null) {
-      const component = { nodes: [], edges: [], columnCount: 0, height: 0, left: 0, top: 0 };
+      const component = {
+        nodes: [],
+        edges: [],
+        columnCount: 1,
+        height: NODE_HEIGHT,
+        left: 0,
+        top: 0,
+      };
       markComponent(node, component);
       components.push(component);
     }

@@ -21,7 +21,7 @@ const DUMMY_BUDGET = 30_000;
 
 function arrangeComponent(component, dummyBudget) {
   const { nodes, edges } = component;
-  const layerCount = edges.length === 0 ? 1 : assignLayers(breakCycles(nodes));
+  const layerCount = assignLayers(breakCycles(nodes));
   const { layeredEdges, bypassEdges } = partitionEdges(edges, dummyBudget);
   const { vertices, layers } = buildLayeredGraph(nodes, layeredEdges, layerCount);
   const orderedLayers = reduceCrossings({ vertices, layers }, layeredEdges.length);
@@ -44,6 +44,7 @@ export function computeLayout({ taskIds, dependencies }) {
   const components = findComponents(graph);
   const dummyBudgetPerEdge = DUMMY_BUDGET / Math.max(1, graph.edges.length);
   components.forEach((component) => {
+    if (component.edges.length === 0) return;
     arrangeComponent(component, dummyBudgetPerEdge * component.edges.length);
   });
   const { width, height } = packComponents(components);
@@ -54,7 +55,7 @@ export function computeLayout({ taskIds, dependencies }) {
     nodes: graph.nodes.map(({ taskId, layer, vertex, component }) => ({
       taskId,
       x: component.left + layer * COLUMN_PITCH,
-      y: component.top + vertex.y - NODE_HEIGHT / 2,
+      y: component.top + (vertex === null ? 0 : vertex.y - NODE_HEIGHT / 2),
       width: NODE_WIDTH,
       height: NODE_HEIGHT,
     })),

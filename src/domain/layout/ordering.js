@@ -8,23 +8,26 @@ import { restoreInitialOrder, siftLayer } from './sifting';
  * later ones are kept for tangled graphs.
  */
 const ROUNDS = [
-  { threshold: 0, reversesTies: false },
-  { threshold: 0.1, reversesTies: false },
-  { threshold: 0.3, reversesTies: true },
-  { threshold: 0.3, reversesTies: true },
+  { threshold: 0, startsByReversingTies: false },
+  { threshold: 0.15, startsByReversingTies: false },
+  { threshold: 0.3, startsByReversingTies: true },
 ];
 
-/** Large graphs get fewer rounds: no more begin after this many vertices have been processed. */
-const VERTEX_BUDGET = 6000;
+/** Large graphs get fewer rounds: none begins once this many vertices have been swept. */
+const VERTEX_BUDGET = 10_000;
 
-function runRound(layers, reversesTies) {
-  const lastIndex = layers.length - 1;
-  for (let index = 1; index <= lastIndex; index++)
+function sweepBothWays(layers, reversesTies) {
+  for (let index = 1; index < layers.length; index++) {
     sortByBarycenter(layers[index], true, reversesTies);
-  for (let index = lastIndex - 1; index >= 0; index--)
-    sortByBarycenter(layers[index], false, false);
-  for (let index = 0; index <= lastIndex; index++) siftLayer(layers[index], -1);
-  for (let index = lastIndex; index >= 0; index--) siftLayer(layers[index], 1);
+  }
+  for (let index = layers.length - 2; index >= 0; index--) {
+    sortByBarycenter(layers[index], false, reversesTies);
+  }
+}
+
+function siftBothWays(layers) {
+  for (let index = 0; index < layers.length; index++) siftLayer(layers[index], -1);
+  for (let index = layers.length - 1; index >= 0; index--) siftLayer(layers[index], 1);
 }
 
 function copyLayers(layers) {
@@ -52,9 +55,10 @@ export function reduceCrossings({ vertices, layers }, edgeCount) {
 
   let bestLayers = copyLayers(layers);
   const roundLimit = Math.ceil(VERTEX_BUDGET / vertices.length);
-  for (const { threshold, reversesTies } of ROUNDS.slice(0, roundLimit)) {
+  for (const { threshold, startsByReversingTies } of ROUNDS.slice(0, roundLimit)) {
     if (bestCount <= threshold * edgeCount) break;
-    runRound(layers, reversesTies);
+    if (startsByReversingTies) sweepBothWays(layers, true);
+    sweepBothWays(layers, false);
     const crossingCount = countCrossings(layers);
     if (crossingCount < bestCount) {
       bestCount = crossingCount;
@@ -64,6 +68,7 @@ export function reduceCrossings({ vertices, layers }, edgeCount) {
 
   if (isUpsideDown(bestLayers)) bestLayers.forEach((layer) => layer.reverse());
   bestLayers.forEach(assignPositions);
+  if (bestCount > 0) siftBothWays(bestLayers);
   bestLayers.forEach(restoreInitialOrder);
   return bestLayers;
 }

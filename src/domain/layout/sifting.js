@@ -8,7 +8,7 @@ const CROSSING_TOLERANCE = 2;
 const MAXIMUM_DISTANCE = 12;
 const MAXIMUM_SEGMENT_PAIR_COUNT = 1024;
 
-/** Several rounds of sifting can have carried a vertex this far. */
+/** Longer than `MAXIMUM_DISTANCE`, because a vertex is also displaced by those that pass it. */
 const MAXIMUM_RESTORE_DISTANCE = 4 * MAXIMUM_DISTANCE;
 
 function compareSides(upperNeighbors, lowerNeighbors) {
