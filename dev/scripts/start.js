@@ -35,7 +35,7 @@ async function startServer({ apiPort, previewUrl }) {
   spawn(SERVER_BINARY, { env, signal, stdio: ['ignore', 'inherit', 'inherit'] })
     .on('error', reportError)
     .on('exit', (exitCode) => {
-      if (exitCode) process.exitCode = 1;
+      if (exitCode !== 0 && !signal.aborted) process.exitCode = 1;
       shutdown.abort();
     });
 }

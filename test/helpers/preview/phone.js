@@ -4,6 +4,7 @@ export const TIME_ZONE = 'Europe/Berlin';
 
 const ACTION_TIMEOUT_MS = 15_000;
 const LAUNCH_TIMEOUT_MS = 120_000;
+const UNTHROTTLED = { latency: 0, downloadThroughput: -1, uploadThroughput: -1 };
 const NETWORK_ERROR_PATTERN = /^(Failed to load resource|WebSocket connection)/;
 
 /** Returns the insets of an iPhone of this size: tall ones have a sensor housing and a home bar. */
@@ -53,11 +54,13 @@ export async function openPhone(
     (options) => {
       globalThis.previewOptions = options;
     },
-    { apiUrl, session, now, safeAreaInsets: getSafeAreaInsets(size) },
+    { apiUrl, session, now },
   );
 
   const page = await context.newPage();
-  const gestures = createTouchGestures(page);
+  const cdpSession = await context.newCDPSession(page);
+  await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: getSafeAreaInsets(size) });
+  const gestures = createTouchGestures(cdpSession);
 
   function assertNoPageErrors() {
     if (pageErrors.length === 0) return;
@@ -77,6 +80,8 @@ export async function openPhone(
     if (isOffline) await context.route(isPreviewUrl, forwardRequest);
     else await context.unroute(isPreviewUrl);
     await context.setOffline(isOffline);
+    // On a reload, every CDP session restores its own value of `navigator.onLine`.
+    await cdpSession.send('Network.overrideNetworkState', { ...UNTHROTTLED, offline: isOffline });
   }
 
   function navigate(screenName, params) {
@@ -96,6 +101,17 @@ export async function openPhone(
     return page.getByRole('button', { name, exact: true }).last();
   }
 
+  /** Taps "Sign in", and returns the popup with the server's hosted page. */
+  async function openSignInPage() {
+    const [popup] = await Promise.all([
+      page.waitForEvent('popup'),
+      gestures.tap(getButton('Sign in')),
+    ]);
+    await popup.setViewportSize(size);
+    await popup.waitForURL(`${apiUrl}/**`);
+    return popup;
+  }
+
   async function close() {
     await context.close();
     assertNoPageErrors();
@@ -107,5 +123,15 @@ export async function openPhone(
     await close();
     throw error;
   }
-  return { page, ...gestures, getByText, getButton, navigate, restartApp, setOffline, close };
+  return {
+    page,
+    ...gestures,
+    getByText,
+    getButton,
+    navigate,
+    openSignInPage,
+    restartApp,
+    setOffline,
+    close,
+  };
 }

@@ -19,26 +19,17 @@ function interpolatePoint(start, end, fraction) {
 }
 
 /**
- * Returns gestures that reach `page` as real touch events. Every target is a Playwright locator or
+ * Returns gestures that reach the page as real touch events. Every target is a Playwright locator or
  * an `{ x, y }` point. With `isHeld`, the finger stays down until `releaseTouch()`.
  */
-export function createTouchGestures(page) {
-  let session;
-
-  async function pressTouch(points) {
-    session = await page.context().newCDPSession(page);
-    await dispatchTouch('touchStart', points);
-  }
-
+export function createTouchGestures(cdpSession) {
   function dispatchTouch(type, points) {
     const touchPoints = points.map(({ x, y }, id) => ({ x, y, id }));
-    return session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    return cdpSession.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
 
-  async function releaseTouch() {
-    await dispatchTouch('touchEnd', []);
-    // A second session that stays attached resets `navigator.onLine` when the page reloads.
-    await session.detach();
+  function releaseTouch() {
+    return dispatchTouch('touchEnd', []);
   }
 
   async function moveTouches(startPoints, endPoints) {
@@ -51,19 +42,19 @@ export function createTouchGestures(page) {
   }
 
   async function dragTouch(start, end, { delayMs, isHeld }) {
-    await pressTouch([start]);
+    await dispatchTouch('touchStart', [start]);
     await sleep(delayMs);
     await moveTouches([start], [end]);
     if (!isHeld) await releaseTouch();
   }
 
   async function tap(target) {
-    await pressTouch([await getPoint(target)]);
+    await dispatchTouch('touchStart', [await getPoint(target)]);
     await releaseTouch();
   }
 
   async function longPress(target) {
-    await pressTouch([await getPoint(target)]);
+    await dispatchTouch('touchStart', [await getPoint(target)]);
     await sleep(LONG_PRESS_DURATION_MS);
     await releaseTouch();
   }
@@ -87,7 +78,7 @@ export function createTouchGestures(page) {
       { x: x + distance / 2, y },
     ];
     const startPoints = getFingerPoints(PINCH_START_DISTANCE);
-    await pressTouch(startPoints);
+    await dispatchTouch('touchStart', startPoints);
     await moveTouches(startPoints, getFingerPoints(PINCH_START_DISTANCE * scale));
     await releaseTouch();
   }
