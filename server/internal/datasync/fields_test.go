@@ -1,0 +1,124 @@
+package datasync_test
+
+import (
+	"encoding/json"
+	"fmt"
+	"net/http"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"thenly/server/internal/api"
+	"thenly/server/internal/apptest"
+	"thenly/server/internal/datasync/synctest"
+)
+
+func TestPushKeepsDoublePrecision(t *testing.T) {
+	d := newDevice(t, apptest.Start(t))
+	const sortIndex, latitude = 1.0000000000000002, 52.52000812345678
+
+	page := d.applyAndPull(t,
+		synctest.Update(d.task, synctest.Fields{"sortIndex": sortIndex}),
+		synctest.Update(d.place, synctest.Fields{"lat": latitude}))
+
+	assert.InDelta(t, sortIndex, page.Tasks[0].SortIndex, 0)
+	assert.InDelta(t, latitude, page.Places[0].Lat, 0)
+}
+
+func TestPushTellsNullFromAbsent(t *testing.T) {
+	d := newDevice(t, apptest.Start(t))
+	d.apply(t, synctest.Update(d.task, synctest.Fields{"dueAt": "2027-02-01T10:00:00Z", "startAt": "2027-02-01T08:00:00Z"}))
+
+	task := d.applyAndPull(t, synctest.Update(d.task, synctest.Fields{"dueAt": nil})).Tasks[0]
+
+	assert.Nil(t, task.DueAt)
+	assert.NotNil(t, task.StartAt)
+}
+
+func TestPushStoresZeroValues(t *testing.T) {
+	d := newDevice(t, apptest.Start(t))
+	d.apply(t, synctest.Update(d.task, synctest.Fields{"delegated": true, "notes": "Fragile"}))
+
+	page := d.applyAndPull(t,
+		synctest.Update(d.task, synctest.Fields{"delegated": false, "notes": "", "sortIndex": 0}),
+		synctest.Update(d.user, synctest.Fields{"reminderLeadMinutes": 0}))
+
+	assert.False(t, page.Tasks[0].Delegated)
+	assert.Empty(t, page.Tasks[0].Notes)
+	assert.Zero(t, page.Tasks[0].SortIndex)
+	assert.Zero(t, page.User.ReminderLeadMinutes)
+}
+
+func TestUpdatedAtFollowsTheServiceClock(t *testing.T) {
+	d := newDevice(t, apptest.Start(t))
+	d.server.Clock.Advance(10 * time.Minute)
+	earliest := d.server.Clock.Now().Truncate(time.Millisecond)
+
+	task := d.applyAndPull(t, synctest.Update(d.task, synctest.Fields{"title": "Renamed"})).Tasks[0]
+
+	assert.WithinRange(t, task.UpdatedAt.Time, earliest, d.server.Clock.Now())
+}
+
+func TestPushRejectsInvalidFields(t *testing.T) {
+	d := newDevice(t, apptest.Start(t))
+	testCases := []struct {
+		name   string
+		target api.Edit
+		fields string
+	}{
+		{"number beyond float64", d.task, `{"sortIndex": 1e999}`},
+		{"nested number beyond float64", d.task, `{"position": {"x": -1e999, "y": 0}}`},
+		{"integer beyond int64", d.user, `{"reminderLeadMinutes": 99999999999999999999}`},
+		{"fraction for an integer", d.place, `{"radiusM": 50.5}`},
+		{"radius below the minimum", d.place, `{"radiusM": 49}`},
+		{"NUL in a title", d.task, `{"title": "a\u0000"}`},
+		{"NUL in a field name", d.task, `{"\u0000": 1}`},
+		{"NUL in a nested field name", d.task, `{"position": {"x": 0, "y": 0, "\u0000": 0}}`},
+		{"field name in another case", d.task, `{"Title": "a"}`},
+		{"id that is no UUID", d.task, `{"placeId": "home"}`},
+		{"tag id that is no UUID", d.task, `{"tagIds": ["errands"]}`},
+		{"null tag id", d.task, `{"tagIds": [null]}`},
+		{"five-digit year", d.task, `{"dueAt": "10000-01-01T00:00:00Z"}`},
+		{"year 0 in UTC", d.task, `{"dueAt": "0001-01-01T00:00:00+01:00"}`},
+		{"colour with a trailing newline", d.tag, `{"color": "#112233\n"}`},
+		{"81-character project name", d.project, fmt.Sprintf(`{"name": %q}`, strings.Repeat("é", 81))},
+	}
+	for _, testCase := range testCases {
+		t.Run(testCase.name, func(t *testing.T) {
+			edit := synctest.Update(testCase.target, nil)
+			edit.Fields = json.RawMessage(testCase.fields)
+
+			assert.Equal(t, api.RejectedEditCodeInvalidField, d.getRejection(t, edit).Code)
+		})
+	}
+}
+
+func TestNoFieldValueFailsTheRequest(t *testing.T) {
+	d := newDevice(t, apptest.Start(t))
+	values := []string{
+		`null`, `true`, `-0`, `1e2`, `5e-324`, `1.7976931348623157e308`, `""`, `"\ud800"`, "\"\xff\"",
+		`"2016-12-31T23:59:60Z"`, `"2027-01-01T00:00:00.9999999999+23:59"`, `"00000000-0000-0000-0000-000000000000"`,
+		`[]`, `[[]]`, `{}`, `{"x": 5e-324, "y": 1e7}`, strings.Repeat("[", 1000) + strings.Repeat("]", 1000),
+	}
+	user := synctest.Update(d.user, synctest.Fields{"reminderLeadMinutes": 0})
+	for _, template := range []api.Edit{user, d.project, d.task, d.dependency, d.tag, d.place} {
+		var fields synctest.Fields
+		require.NoError(t, json.Unmarshal(template.Fields, &fields))
+		for name, validValue := range fields {
+			for _, value := range values {
+				fields[name] = json.RawMessage(value)
+				edit := synctest.Update(template, fields)
+				if edit.Operation = template.Operation; edit.Operation == api.EditOperationCreate {
+					edit.EntityID = edit.ID
+				}
+				status := d.push(t, edit).Status
+				assert.Contains(t, []int{http.StatusOK, http.StatusUnprocessableEntity}, status, "%s.%s = %.40s", edit.EntityType, name, value)
+			}
+			fields[name] = validValue
+		}
+	}
+	assert.NotEmpty(t, d.pull(t, 0).Tasks)
+}
