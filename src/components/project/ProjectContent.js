@@ -1,0 +1,74 @@
+import { useCallback, useState } from 'react';
+
+import { IconButton } from '../../ui/IconButton';
+import { EllipsisIcon } from '../../ui/icons';
+import { StackHeader } from '../../ui/StackHeader';
+import { SyncBanner } from '../common/SyncBanner';
+import { FlowchartView } from '../flowchart/FlowchartView';
+import { ProjectFormSheet } from '../projects/ProjectFormSheet';
+import { QuickAddSheet } from '../quickAdd/QuickAddSheet';
+import { EmptyProject } from './EmptyProject';
+import { FilterBar } from './FilterBar';
+import { ProjectListView } from './ProjectListView';
+import { ProjectMenuSheet } from './ProjectMenuSheet';
+import { useProjectFilter } from './useProjectFilter';
+import { ViewModeSwitch } from './ViewModeSwitch';
+
+export function ProjectContent({ projectView, focusTaskId, onBack }) {
+  const { project, graph } = projectView;
+  const [viewMode, setViewMode] = useState('flowchart');
+  const { tags, filter, toggleTag, clearTags, toggleCompleted } = useProjectFilter(graph);
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
+  const openQuickAdd = useCallback((links) => setSheet({ name: 'quickAdd', links }), []);
+
+  const hasTasks = graph.tasks.length > 0;
+  const TaskView = viewMode === 'list' ? ProjectListView : FlowchartView;
+
+  return (
+    <>
+      <StackHeader title={project.name} onBack={onBack}>
+        {hasTasks && <ViewModeSwitch viewMode={viewMode} onChange={setViewMode} />}
+        <IconButton
+          icon={EllipsisIcon}
+          label="Project menu"
+          onPress={() => setSheet({ name: 'menu' })}
+        />
+      </StackHeader>
+      <FilterBar
+        tags={tags}
+        filter={filter}
+        onToggleTag={toggleTag}
+        onClearTags={clearTags}
+        onShowCompleted={toggleCompleted}
+      />
+      <SyncBanner />
+      {hasTasks ? (
+        <TaskView
+          projectView={projectView}
+          filter={filter}
+          focusTaskId={focusTaskId}
+          onAddTask={openQuickAdd}
+        />
+      ) : (
+        <EmptyProject onAddTask={openQuickAdd} />
+      )}
+
+      {sheet?.name === 'menu' && (
+        <ProjectMenuSheet
+          projectView={projectView}
+          viewMode={viewMode}
+          isCompletedHidden={filter.isCompletedHidden}
+          onChangeViewMode={setViewMode}
+          onToggleCompleted={toggleCompleted}
+          onEdit={() => setSheet({ name: 'form' })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.name === 'form' && <ProjectFormSheet project={project} onClose={closeSheet} />}
+      {sheet?.name === 'quickAdd' && (
+        <QuickAddSheet projectId={project.id} {...sheet.links} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
