@@ -3,8 +3,8 @@ import { PALETTE } from '../../src/domain/colors';
 import { buildProjectGraph } from '../../src/domain/projectGraph';
 import { buildTaskViews } from '../../src/domain/taskViews';
 
-export const NOW = Date.parse('2027-01-11T09:00:00+01:00');
-export const FORMATS = { uses24HourClock: true, isMonthFirst: false };
+const NOW = Date.parse('2027-01-11T09:00:00+01:00');
+const FORMATS = { uses24HourClock: true, isMonthFirst: false };
 
 const PROJECT = { id: 'project', name: 'New kitchen', color: PALETTE[0].value };
 const PLACE = { id: 'store', name: 'Hardware store' };
@@ -41,8 +41,8 @@ function getCreationTime(index) {
   return new Date(index * 1000).toISOString();
 }
 
-function buildOptions({ taskIds, dependencies }, taskFields, overrides) {
-  const graph = buildProjectGraph({
+function buildGraph({ taskIds, dependencies }, taskFields) {
+  return buildProjectGraph({
     tasks: taskIds.map((id, index) => ({
       ...TASK_DEFAULTS,
       id,
@@ -55,6 +55,9 @@ function buildOptions({ taskIds, dependencies }, taskFields, overrides) {
       createdAt: getCreationTime(index),
     })),
   });
+}
+
+function buildOptions(graph, overrides) {
   const context = { project: PROJECT, graph, now: NOW };
   return {
     ...context,
@@ -68,12 +71,17 @@ function buildOptions({ taskIds, dependencies }, taskFields, overrides) {
 }
 
 /**
- * Returns the options of a document. The tasks have the ids `t0`, `t1` and so on.
+ * Returns a project graph whose tasks have the ids `t0`, `t1` and so on.
  * @param {{ tasks: object[], links?: [number, number][] }} project Each task's fields that differ
- *   from a plain open task, and pairs of task indexes. Other properties replace options.
+ *   from a plain open task, and pairs of task indexes.
  */
-export function createDocumentOptions({ tasks, links = [], ...overrides }) {
-  return buildOptions(createGraph(tasks.length, links), tasks, overrides);
+export function createProjectGraph({ tasks, links = [] }) {
+  return buildGraph(createGraph(tasks.length, links), tasks);
+}
+
+/** Returns the options of a document for `createProjectGraph`. Other properties replace options. */
+export function createDocumentOptions({ tasks, links, ...overrides }) {
+  return buildOptions(createProjectGraph({ tasks, links }), overrides);
 }
 
 /** Returns the options of a document for a generated plan with distinct titles and varied states. */
@@ -87,5 +95,5 @@ export function generateDocumentOptions(taskCount, overrides) {
     placeId: index % 5 === 4 ? PLACE.id : null,
     ...(index % 11 === 3 && { delegated: true, delegatedTo: 'Electrician' }),
   }));
-  return buildOptions(generatePlan(taskCount, { seed: 4 }), tasks, overrides);
+  return buildOptions(buildGraph(generatePlan(taskCount, { seed: 4 }), tasks), overrides);
 }
