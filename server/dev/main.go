@@ -2,6 +2,7 @@
 package main
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -45,12 +46,7 @@ func runServer() error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
-	environment := env.ToMap(os.Environ())
-	for name, value := range defaultSettings {
-		if environment[name] == "" {
-			environment[name] = value
-		}
-	}
+	environment := addDefaultSettings(env.ToMap(os.Environ()))
 	if environment["REDIS_URL"] == "" {
 		redisServer, err := miniredis.Run()
 		if err != nil {
@@ -68,6 +64,13 @@ func runServer() error {
 		return err
 	}
 	return errors.Join(instance.ListenAndServe(ctx), instance.Close())
+}
+
+func addDefaultSettings(environment map[string]string) map[string]string {
+	for name, value := range defaultSettings {
+		environment[name] = cmp.Or(environment[name], value)
+	}
+	return environment
 }
 
 // createApp wires the server with the stand-ins, the /dev routes and the test login.

@@ -41,7 +41,7 @@ func runServer() error {
 
 	environment := env.ToMap(os.Environ())
 	cfg, configErr := config.Load(environment)
-	smtpConfig, smtpConfigErr := config.LoadSMTP(environment)
+	smtpConfig, smtpConfigErr := config.Parse[config.SMTP](environment)
 	if err := errors.Join(configErr, smtpConfigErr); err != nil {
 		return err
 	}

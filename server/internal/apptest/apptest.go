@@ -6,7 +6,6 @@ import (
 	"context"
 	"encoding/json"
 	"io"
-	"net"
 	"net/http"
 	"strconv"
 	"sync"
@@ -41,6 +40,12 @@ type Server struct {
 // Option changes the settings or dependencies of an instance before it starts.
 type Option func(*config.Config, *app.Dependencies)
 
+// WithFailingRedis makes every Redis command of the instance fail.
+func WithFailingRedis(t testing.TB) Option {
+	t.Helper()
+	return func(cfg *config.Config, _ *app.Dependencies) { cfg.RedisURL = testenv.StartFailingRedis(t) }
+}
+
 // Start runs an instance on a new schema and Redis prefix.
 func Start(t testing.TB, options ...Option) *Server {
 	t.Helper()
@@ -70,8 +75,7 @@ func startInstance(t testing.TB, cfg config.Config, clock *clocktest.Clock, inbo
 	}
 	instance, err := app.New(t.Context(), cfg, dependencies)
 	require.NoError(t, err)
-	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
-	require.NoError(t, err)
+	listener := testenv.Listen(t)
 
 	ctx, cancel := context.WithCancel(context.WithoutCancel(t.Context()))
 	result := make(chan error, 1)
@@ -146,4 +150,13 @@ func DecodeJSON[T any](t testing.TB, response Response, expectedStatus int) T {
 	var body T
 	require.NoError(t, json.Unmarshal(response.Body, &body))
 	return body
+}
+
+// IsHealthy reports whether the server at baseURL answers its health route.
+func IsHealthy(t testing.TB, baseURL string) bool {
+	t.Helper()
+	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, baseURL+"/health", nil)
+	require.NoError(t, err)
+	response, err := http.DefaultClient.Do(request)
+	return err == nil && response.Body.Close() == nil && response.StatusCode == http.StatusNoContent
 }

@@ -9,8 +9,6 @@ import (
 	"net/url"
 	"strconv"
 	"strings"
-
-	"github.com/caarlos0/env/v11"
 )
 
 // minSecretBytes is the key size that RFC 7518 requires for HS256.
@@ -34,9 +32,9 @@ type Config struct {
 
 // Load parses and validates the settings in environment.
 func Load(environment map[string]string) (Config, error) {
-	cfg, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	cfg, err := Parse[Config](environment)
 	if err != nil {
-		return Config{}, fmt.Errorf("read configuration: %w", err)
+		return Config{}, err
 	}
 	for _, list := range [][]string{cfg.RedirectURIs, cfg.CORSOrigins, cfg.TrustedProxies} {
 		for index, item := range list {

@@ -1,11 +1,5 @@
 package config
 
-import (
-	"fmt"
-
-	"github.com/caarlos0/env/v11"
-)
-
 // SMTP holds the mail settings, which only the production entry point needs.
 type SMTP struct {
 	Host     string `env:"SMTP_HOST,notEmpty"`
@@ -14,13 +8,4 @@ type SMTP struct {
 	Username string `env:"SMTP_USERNAME"`
 	Password string `env:"SMTP_PASSWORD"`
 	From     string `env:"MAIL_FROM,notEmpty"`
-}
-
-// LoadSMTP parses the mail settings in environment.
-func LoadSMTP(environment map[string]string) (SMTP, error) {
-	cfg, err := env.ParseAsWithOptions[SMTP](env.Options{Environment: environment})
-	if err != nil {
-		return SMTP{}, fmt.Errorf("read mail configuration: %w", err)
-	}
-	return cfg, nil
 }

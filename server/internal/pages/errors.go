@@ -17,14 +17,14 @@ var fieldErrors = []struct {
 	fieldName string
 	message   string
 }{
-	{auth.ErrInvalidEmail, emailName, "Enter an address like name@example.com."},
+	{auth.ErrInvalidEmail, emailName, "Enter a complete email address."},
 	{errPasswordMissing, passwordName, "Enter your password."},
 	{auth.ErrInvalidCredentials, passwordName, "That email and password don’t match."},
 	{auth.ErrPasswordTooShort, passwordName, fmt.Sprintf("Use at least %d characters.", auth.MinPasswordLength)},
 	{auth.ErrPasswordTooLong, passwordName, fmt.Sprintf("Use at most %d characters. Accented letters and emoji count as several.", auth.MaxPasswordBytes)},
 	{auth.ErrCodeMalformed, codeName, "Enter the 6 digits from the email."},
-	{auth.ErrCodeMismatch, codeName, "That code isn’t right. Check the latest email."},
-	{auth.ErrCodeExpired, codeName, "This code no longer works. Send a new one below."},
+	{auth.ErrCodeMismatch, codeName, "That code isn’t right. Try again."},
+	{auth.ErrCodeExpired, codeName, "This code no longer works. Send a new one."},
 }
 
 // getFieldError returns the message for the part of err that concerns the field, if any.

@@ -3,6 +3,7 @@ package testenv
 import (
 	"cmp"
 	"context"
+	"net"
 	"os"
 	"testing"
 
@@ -38,4 +39,25 @@ func OpenRedis(t testing.TB) (client *redis.Client, prefix string) {
 		require.NoError(t, client.Close())
 	})
 	return client, prefix
+}
+
+// StartFailingRedis returns the URL of a server that drops every connection.
+func StartFailingRedis(t testing.TB) string {
+	t.Helper()
+	listener := Listen(t)
+	go func() {
+		for connection, err := listener.Accept(); err == nil; connection, err = listener.Accept() {
+			_ = connection.Close()
+		}
+	}()
+	return "redis://" + listener.Addr().String()
+}
+
+// Listen opens a free loopback port, which is closed after the test at the latest.
+func Listen(t testing.TB) net.Listener {
+	t.Helper()
+	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	t.Cleanup(func() { _ = listener.Close() })
+	return listener
 }

@@ -69,6 +69,11 @@ main {
   padding: 48px 16px 24px;
 }
 
+main:not(:has(form)) {
+  align-content: center;
+  min-height: 85vh;
+}
+
 header {
   display: grid;
   justify-items: center;
@@ -150,6 +155,7 @@ strong {
   font-variant-numeric: tabular-nums;
   font-weight: 700;
   letter-spacing: 0.3em;
+  line-height: 1.25;
   text-align: center;
 }
 
