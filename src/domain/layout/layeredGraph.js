@@ -43,7 +43,8 @@ function addSegments(vertices, edge) {
   previous.successors.push(target.vertex);
 }
 
-// Depth-first order draws a tree without crossings, with siblings in creation order.
+// Depth-first order draws a tree without crossings, with siblings in creation order. A task
+// without prerequisites is visited from its first dependent, so that it starts next to that.
 function fillLayers(nodes, layerCount) {
   const layers = [];
   while (layers.length < layerCount) layers.push([]);
@@ -55,7 +56,11 @@ function fillLayers(nodes, layerCount) {
       if (vertex.position !== -1) continue;
       vertex.position = layers[vertex.layer].push(vertex) - 1;
       vertex.initialPosition = vertex.position;
-      const { successors } = vertex;
+      const { predecessors, successors } = vertex;
+      for (let index = predecessors.length - 1; index >= 0; index--) {
+        if (predecessors[index].predecessors.length === 0)
+          pendingVertices.push(predecessors[index]);
+      }
       for (let index = successors.length - 1; index >= 0; index--) {
         pendingVertices.push(successors[index]);
       }

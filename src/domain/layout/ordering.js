@@ -13,6 +13,9 @@ const ROUNDS = [
   { threshold: 0.3, startsByReversingTies: true },
 ];
 
+/** Up to this many crossings for each edge, local moves are tried before any sweep. */
+const LOCAL_REPAIR_LIMIT = 1;
+
 /** Large graphs get fewer rounds: none begins once this many vertices have been swept. */
 const VERTEX_BUDGET = 10_000;
 
@@ -25,9 +28,10 @@ function sweepBothWays(layers, reversesTies) {
   }
 }
 
-function siftBothWays(layers) {
+function improveLocally(layers) {
   for (let index = 0; index < layers.length; index++) siftLayer(layers[index], -1);
   for (let index = layers.length - 1; index >= 0; index--) siftLayer(layers[index], 1);
+  layers.forEach(restoreInitialOrder);
 }
 
 function copyLayers(layers) {
@@ -45,15 +49,10 @@ function isUpsideDown(layers) {
   return correlation < 0;
 }
 
-/**
- * Orders each layer so that few segments cross, and otherwise as it was. Sets each `position`.
- * @returns {import('./layeredGraph').Vertex[][]} The ordered layers.
- */
-export function reduceCrossings({ vertices, layers }, edgeCount) {
-  let bestCount = countCrossings(layers);
-  if (bestCount === 0) return layers;
-
+/** Returns the order with the fewest crossings among `layers` as given and after each round. */
+function findBestSweep({ vertices, layers }, edgeCount, initialCount) {
   let bestLayers = copyLayers(layers);
+  let bestCount = initialCount;
   const roundLimit = Math.ceil(VERTEX_BUDGET / vertices.length);
   for (const { threshold, startsByReversingTies } of ROUNDS.slice(0, roundLimit)) {
     if (bestCount <= threshold * edgeCount) break;
@@ -65,10 +64,26 @@ export function reduceCrossings({ vertices, layers }, edgeCount) {
       bestLayers = copyLayers(layers);
     }
   }
-
   if (isUpsideDown(bestLayers)) bestLayers.forEach((layer) => layer.reverse());
   bestLayers.forEach(assignPositions);
-  if (bestCount > 0) siftBothWays(bestLayers);
-  bestLayers.forEach(restoreInitialOrder);
+  return bestLayers;
+}
+
+/**
+ * Orders each layer so that few segments cross, and otherwise as it was. Sets each `position`.
+ * @returns {import('./layeredGraph').Vertex[][]} The ordered layers.
+ */
+export function reduceCrossings(layeredGraph, edgeCount) {
+  const { layers } = layeredGraph;
+  let crossingCount = countCrossings(layers);
+  // Local moves often clear a few crossings, and disturb the rest less than a sweep does.
+  if (crossingCount > 0 && crossingCount <= LOCAL_REPAIR_LIMIT * edgeCount) {
+    improveLocally(layers);
+    crossingCount = countCrossings(layers);
+  }
+  if (crossingCount === 0) return layers;
+
+  const bestLayers = findBestSweep(layeredGraph, edgeCount, crossingCount);
+  improveLocally(bestLayers);
   return bestLayers;
 }
