@@ -24,7 +24,7 @@ type device struct {
 	user, project, task, otherTask, dependency, tag, place api.Edit
 }
 
-func newDevice(t *testing.T, server *apptest.Server) *device {
+func newDevice(t testing.TB, server *apptest.Server) *device {
 	t.Helper()
 	d := &device{server: server, session: server.CreateAccount(t)}
 	d.user = api.Edit{EntityType: api.EntityTypeUser, EntityID: *d.session.User.ID}
@@ -43,13 +43,13 @@ func (d *device) createDependency(prerequisite, dependent api.Edit) api.Edit {
 	return synctest.CreateDependency(d.project.EntityID, prerequisite.EntityID, dependent.EntityID)
 }
 
-func (d *device) push(t *testing.T, edits ...api.Edit) apptest.Response {
+func (d *device) push(t testing.TB, edits ...api.Edit) apptest.Response {
 	t.Helper()
 	return d.server.SendJSON(t, http.MethodPost, "/sync", d.session.Tokens.AccessToken, api.PushRequest{Edits: edits})
 }
 
 // apply pushes edits that must be accepted, in as many pushes as they need, and returns the version.
-func (d *device) apply(t *testing.T, edits ...api.Edit) (version int64) {
+func (d *device) apply(t testing.TB, edits ...api.Edit) (version int64) {
 	t.Helper()
 	for chunk := range slices.Chunk(edits, maxEditsPerPush) {
 		version = apptest.DecodeJSON[api.PushResult](t, d.push(t, chunk...), http.StatusOK).Version
@@ -58,14 +58,14 @@ func (d *device) apply(t *testing.T, edits ...api.Edit) (version int64) {
 }
 
 // getRejection pushes edits of which exactly one must be refused.
-func (d *device) getRejection(t *testing.T, edits ...api.Edit) api.RejectedEdit {
+func (d *device) getRejection(t testing.TB, edits ...api.Edit) api.RejectedEdit {
 	t.Helper()
 	body := apptest.DecodeJSON[api.PushRejection](t, d.push(t, edits...), http.StatusUnprocessableEntity)
 	require.Len(t, body.Rejections, 1)
 	return body.Rejections[0]
 }
 
-func (d *device) pull(t *testing.T, since int64) datasync.Page {
+func (d *device) pull(t testing.TB, since int64) datasync.Page {
 	t.Helper()
 	response := d.server.SendJSON(t, http.MethodGet, fmt.Sprintf("/sync?since=%d", since), d.session.Tokens.AccessToken, nil)
 	page := apptest.DecodeJSON[datasync.Page](t, response, http.StatusOK)
@@ -74,7 +74,7 @@ func (d *device) pull(t *testing.T, since int64) datasync.Page {
 }
 
 // applyAndPull returns the page of what edits changed.
-func (d *device) applyAndPull(t *testing.T, edits ...api.Edit) datasync.Page {
+func (d *device) applyAndPull(t testing.TB, edits ...api.Edit) datasync.Page {
 	t.Helper()
 	cursor := d.pull(t, 0).Cursor
 	d.apply(t, edits...)
