@@ -9,15 +9,18 @@ import { ProjectFormSheet } from '../projects/ProjectFormSheet';
 import { QuickAddSheet } from '../quickAdd/QuickAddSheet';
 import { EmptyProject } from './EmptyProject';
 import { FilterBar } from './FilterBar';
+import { PdfProgress } from './PdfProgress';
 import { ProjectListView } from './ProjectListView';
 import { ProjectMenuSheet } from './ProjectMenuSheet';
 import { useProjectFilter } from './useProjectFilter';
+import { useProjectPdf } from './useProjectPdf';
 import { ViewModeSwitch } from './ViewModeSwitch';
 
 export function ProjectContent({ projectView, focusTaskId, onBack }) {
   const { project, graph } = projectView;
   const [viewMode, setViewMode] = useState('flowchart');
   const { tags, filter, toggleTag, clearTags, toggleCompleted } = useProjectFilter(graph);
+  const pdf = useProjectPdf({ projectView, viewMode, filter });
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
   const openQuickAdd = useCallback((links) => setSheet({ name: 'quickAdd', links }), []);
@@ -54,12 +57,15 @@ export function ProjectContent({ projectView, focusTaskId, onBack }) {
         <EmptyProject onAddTask={openQuickAdd} />
       )}
 
+      {pdf.isPreparing && <PdfProgress onCancel={pdf.cancel} />}
       {sheet?.name === 'menu' && (
         <ProjectMenuSheet
           projectView={projectView}
           viewMode={viewMode}
           isCompletedHidden={filter.isCompletedHidden}
           onChangeViewMode={setViewMode}
+          onPrint={pdf.print}
+          onExport={pdf.share}
           onToggleCompleted={toggleCompleted}
           onEdit={() => setSheet({ name: 'form' })}
           onClose={closeSheet}

@@ -1,3 +1,20 @@
-export function TagPickerSheet() {
-  return null;
+import { useState } from 'react';
+
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { Button } from '../../ui/Button';
+import { Sheet } from '../../ui/Sheet';
+import { TagPickerForm } from './TagPickerForm';
+
+export function TagPickerSheet({ taskId, onClose }) {
+  const [hasUnsavedName, setHasUnsavedName] = useState(false);
+  const confirmDiscard = useDiscardGuard(hasUnsavedName, onClose);
+  return (
+    <Sheet title="Tags" onClose={onClose} onCloseRequest={confirmDiscard}>
+      <TagPickerForm
+        taskId={taskId}
+        onNameChange={(name) => setHasUnsavedName(name.trim() !== '')}
+      />
+      <Button label="Done" onPress={confirmDiscard ?? onClose} />
+    </Sheet>
+  );
 }
