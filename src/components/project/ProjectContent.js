@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 
+import { useServices } from '../../hooks/useServices';
 import { IconButton } from '../../ui/IconButton';
 import { EllipsisIcon } from '../../ui/icons';
 import { StackHeader } from '../../ui/StackHeader';
@@ -9,6 +10,7 @@ import { ProjectFormSheet } from '../projects/ProjectFormSheet';
 import { QuickAddSheet } from '../quickAdd/QuickAddSheet';
 import { EmptyProject } from './EmptyProject';
 import { FilterBar } from './FilterBar';
+import { FinishedProject } from './FinishedProject';
 import { PdfProgress } from './PdfProgress';
 import { ProjectListView } from './ProjectListView';
 import { ProjectMenuSheet } from './ProjectMenuSheet';
@@ -17,8 +19,9 @@ import { useProjectPdf } from './useProjectPdf';
 import { ViewModeSwitch } from './ViewModeSwitch';
 
 export function ProjectContent({ projectView, focusTaskId, onBack }) {
-  const { project, graph } = projectView;
-  const [viewMode, setViewMode] = useState('flowchart');
+  const { project, graph, openCount } = projectView;
+  const { screenReader } = useServices();
+  const [viewMode, setViewMode] = useState(screenReader.isEnabled() ? 'list' : 'flowchart');
   const { tags, filter, toggleTag, clearTags, toggleCompleted } = useProjectFilter(graph);
   const pdf = useProjectPdf({ projectView, viewMode, filter });
   const [sheet, setSheet] = useState(null);
@@ -26,7 +29,22 @@ export function ProjectContent({ projectView, focusTaskId, onBack }) {
   const openQuickAdd = useCallback((links) => setSheet({ name: 'quickAdd', links }), []);
 
   const hasTasks = graph.tasks.length > 0;
-  const TaskView = viewMode === 'list' ? ProjectListView : FlowchartView;
+
+  function renderTasks() {
+    if (!hasTasks) return <EmptyProject onAddTask={openQuickAdd} />;
+    if (filter.isCompletedHidden && openCount === 0) {
+      return <FinishedProject onShowCompleted={toggleCompleted} onAddTask={openQuickAdd} />;
+    }
+    const Tasks = viewMode === 'list' ? ProjectListView : FlowchartView;
+    return (
+      <Tasks
+        projectView={projectView}
+        filter={filter}
+        focusTaskId={focusTaskId}
+        onAddTask={openQuickAdd}
+      />
+    );
+  }
 
   return (
     <>
@@ -46,16 +64,7 @@ export function ProjectContent({ projectView, focusTaskId, onBack }) {
         onShowCompleted={toggleCompleted}
       />
       <SyncBanner />
-      {hasTasks ? (
-        <TaskView
-          projectView={projectView}
-          filter={filter}
-          focusTaskId={focusTaskId}
-          onAddTask={openQuickAdd}
-        />
-      ) : (
-        <EmptyProject onAddTask={openQuickAdd} />
-      )}
+      {renderTasks()}
 
       {pdf.isPreparing && <PdfProgress onCancel={pdf.cancel} />}
       {sheet?.name === 'menu' && (
