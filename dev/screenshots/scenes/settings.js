@@ -1,0 +1,52 @@
+import { subDays } from 'date-fns/subDays';
+
+function openSettings({ tap, getByText }) {
+  return tap(getByText('Settings'));
+}
+
+async function tapRow(phone, label) {
+  await openSettings(phone);
+  await phone.getByText(/^Thenly /).scrollIntoViewIfNeeded();
+  await phone.tap(phone.getButton(label));
+}
+
+function createTrialAccount(elapsedDayCount) {
+  return { trialStartedAt: subDays(Date.now(), elapsedDayCount).toISOString() };
+}
+
+export default [
+  { name: 'settings-trial', account: createTrialAccount(5), prepare: openSettings },
+  { name: 'settings-expired', account: createTrialAccount(15), prepare: openSettings },
+  { name: 'settings-purchased', account: { purchased: true }, prepare: openSettings },
+  {
+    name: 'settings-nothing-to-restore',
+    account: { hasSampleData: false },
+    async prepare(phone) {
+      await openSettings(phone);
+      await phone.tap(phone.getButton('Restore purchase'));
+      await phone.getByText(/No purchase to restore/).waitFor();
+    },
+  },
+  { name: 'settings-sign-out', prepare: (phone) => tapRow(phone, 'Sign out') },
+  {
+    name: 'settings-sign-out-unsynced',
+    async prepare(phone) {
+      await phone.setOffline(true);
+      await phone.tap(phone.page.getByRole('checkbox').first());
+      await tapRow(phone, 'Sign out');
+      await phone.getByText(/Signing out now/).waitFor();
+    },
+  },
+  {
+    name: 'settings-delete-account',
+    account: { purchased: true },
+    prepare: (phone) => tapRow(phone, 'Delete account'),
+  },
+  {
+    name: 'settings-delete-account-offline',
+    async prepare(phone) {
+      await phone.setOffline(true);
+      await tapRow(phone, 'Delete account');
+    },
+  },
+];
