@@ -15,7 +15,12 @@ export async function startStaticPreview() {
   const exportsDirectory = path.join(PREVIEW_ROOT, 'dist');
   await mkdir(exportsDirectory, { recursive: true });
   const outputDirectory = await mkdtemp(path.join(exportsDirectory, 'preview-'));
-  await runExpoCli([...EXPORT_ARGUMENTS, '--output-dir', outputDirectory], { cwd: PREVIEW_ROOT });
+  try {
+    await runExpoCli([...EXPORT_ARGUMENTS, '--output-dir', outputDirectory], { cwd: PREVIEW_ROOT });
+  } catch (error) {
+    await rm(outputDirectory, { recursive: true, force: true });
+    throw error;
+  }
 
   const serveFile = serveStatic(outputDirectory);
   const server = createServer((request, response) => {
