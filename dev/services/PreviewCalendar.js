@@ -1,0 +1,87 @@
+import { addMonths } from 'date-fns/addMonths';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
+import { getISODay } from 'date-fns/getISODay';
+import { isSameDay } from 'date-fns/isSameDay';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { WEEKDAY_NAMES } from '../../src/domain/recurrenceLabels';
+import { useDateContext } from '../../src/hooks/useDateContext';
+import { AppText } from '../../src/ui/AppText';
+import { IconButton } from '../../src/ui/IconButton';
+import { ChevronLeftIcon, ChevronRightIcon } from '../../src/ui/icons';
+import { Touchable } from '../../src/ui/Touchable';
+import { createThemedStyles } from '../../src/ui/useTheme';
+
+const COLUMN_PERCENT = 14.28;
+
+function DayButton({ day, isSelected, ...touchableProps }) {
+  const styles = useStyles();
+  const { now } = useDateContext();
+  const unselectedColor = isSameDay(day, now) ? 'primary' : 'text';
+  return (
+    <Touchable aria-label={format(day, 'd MMMM yyyy')} style={styles.cell} {...touchableProps}>
+      <View style={[styles.disc, isSelected && styles.selectedDisc]}>
+        <AppText variant="label" color={isSelected ? 'onPrimary' : unselectedColor}>
+          {day.getDate()}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+export function PreviewCalendar({ label, value, minimumDate, onChange }) {
+  const styles = useStyles();
+  const [month, setMonth] = useState(startOfMonth(value));
+  const days = eachDayOfInterval({ start: month, end: endOfMonth(month) });
+
+  return (
+    <View role="group" aria-label={label}>
+      <View style={styles.header}>
+        <AppText variant="row" style={styles.month}>
+          {format(month, 'MMMM yyyy')}
+        </AppText>
+        <IconButton
+          icon={ChevronLeftIcon}
+          label="Previous month"
+          onPress={() => setMonth(addMonths(month, -1))}
+        />
+        <IconButton
+          icon={ChevronRightIcon}
+          label="Next month"
+          onPress={() => setMonth(addMonths(month, 1))}
+        />
+      </View>
+      <View style={styles.grid}>
+        {WEEKDAY_NAMES.map((name) => (
+          <AppText key={name} variant="sectionLabel" color="textMuted" style={styles.weekday}>
+            {name.slice(0, 3)}
+          </AppText>
+        ))}
+        <View style={{ width: `${(getISODay(month) - 1) * COLUMN_PERCENT}%` }} />
+        {days.map((day) => (
+          <DayButton
+            key={day.getDate()}
+            day={day}
+            isSelected={isSameDay(day, value)}
+            isDisabled={day < minimumDate}
+            onPress={() => onChange(day)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  month: { flex: 1, paddingLeft: 4 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  weekday: { width: `${COLUMN_PERCENT}%`, paddingVertical: 6, textAlign: 'center' },
+  cell: { width: `${COLUMN_PERCENT}%`, height: 44, alignItems: 'center', justifyContent: 'center' },
+  disc: { width: 38, height: 38, borderRadius: 19, alignItems: 'center', justifyContent: 'center' },
+  selectedDisc: { backgroundColor: colors.primary },
+}));
