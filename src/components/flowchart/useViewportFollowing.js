@@ -1,0 +1,58 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import { useStore } from 'react-redux';
+
+import { revealRectangle } from '../../domain/canvas/framing';
+import { selectReplica } from '../../store/slices/replicaSlice';
+import { getClearArea } from './clearArea';
+
+/** The quick-add sheet, which stays open after it has added a task, without the keyboard. */
+const QUICK_ADD_SHEET_HEIGHT = 300;
+
+/** A task that another device added has no queued edit, and must not move this viewport. */
+function findLocallyAddedNode(scene, state) {
+  const queuedIds = new Set(
+    [...selectReplica(state).editQueue.values()]
+      .filter(({ operation }) => operation === 'create')
+      .map(({ entityId }) => entityId),
+  );
+  // The empty state adds a project's first task before there is a scene.
+  const isAdded = (node) => node.isAdded || scene.nodes.length === 1;
+  return scene.nodes.find((node) => isAdded(node) && queuedIds.has(node.taskId));
+}
+
+/** Keeps in view the selected node, an added node, and the centre when the phone is rotated. */
+export function useViewportFollowing({ viewport, scene, size, selectedTaskId, sheetHeight }) {
+  const store = useStore();
+  const previousSizeRef = useRef(size);
+
+  function revealNode(node, coveredHeight) {
+    viewport.animateTo(revealRectangle(viewport.read(), node, getClearArea(size, coveredHeight)));
+  }
+
+  const revealSelectedNode = useEffectEvent(() => {
+    const node = scene.nodesByTaskId.get(selectedTaskId);
+    if (node) revealNode(node, sheetHeight);
+  });
+
+  const revealAddedNode = useEffectEvent(() => {
+    const node = findLocallyAddedNode(scene, store.getState());
+    if (node) revealNode(node, QUICK_ADD_SHEET_HEIGHT + KeyboardController.state().height);
+  });
+
+  useEffect(() => {
+    const previousSize = previousSizeRef.current;
+    previousSizeRef.current = size;
+    // A change of the height alone comes from a banner, and the canvas stays as it is.
+    if (previousSize.width === size.width) return;
+    const { x, y, scale } = viewport.read();
+    viewport.animateTo({
+      x: x + (size.width - previousSize.width) / 2,
+      y: y + (size.height - previousSize.height) / 2,
+      scale,
+    });
+  }, [viewport, size]);
+
+  useEffect(() => revealSelectedNode(), [selectedTaskId, sheetHeight]);
+  useEffect(() => revealAddedNode(), [scene.layout]);
+}
