@@ -61,7 +61,7 @@ function renderWholeFlowchart({ x, y, width, height, nodes, edges }, options) {
     width: bounds.width * scale,
     height: bounds.height * scale,
   };
-  const drawing = renderTile({ bounds, nodes, edges }, frame, context);
+  const drawing = renderTile({ bounds, nodes, edges, connectors: [] }, frame, context);
   if (!areNotesOnPage) return [drawing, ...paginateRows(context.noteRows, AREA)];
   return [drawing + stackRows(context.noteRows, { x: AREA.x, y: AREA.y + availableHeight })];
 }

@@ -9,6 +9,7 @@ import { renderElement, renderIcon, renderText } from './svg';
 import { renderNodeShape } from './taskShape';
 
 const NOTE_MARK_RADIUS = 10;
+const CONNECTOR_HEIGHT = 18;
 
 function renderNoteMark(noteNumber, nodeWidth) {
   const [cx, cy] = [nodeWidth - NOTE_MARK_RADIUS, 2];
@@ -67,15 +68,28 @@ function renderEdge({ dependencyId, points }, { graph, dependenciesById, filter 
   ]);
 }
 
+/** Stands in for a node that is on another page, so that its arrows do not end in nothing. */
+function renderConnector({ node, tileIndex }, bounds) {
+  const { x, width } = node;
+  const centredY = node.y + (node.height - CONNECTOR_HEIGHT) / 2;
+  const y = Math.min(Math.max(centredY, bounds.y), bounds.y + bounds.height - CONNECTOR_HEIGHT);
+  const shape = { x, y, width, height: CONNECTOR_HEIGHT, rx: CONNECTOR_HEIGHT / 2 };
+  const font = { fontSize: 10, fontWeight: 600, color: lightColors.textMuted, anchor: 'middle' };
+  return (
+    renderElement('rect', { ...shape, fill: lightColors.surfaceMuted }) +
+    renderText(`See page ${tileIndex + 1}`, { ...font, x: x + width / 2, y: y + 12.5 })
+  );
+}
+
 /**
  * Draws a tile's `bounds` into `frame`, a rectangle of the page with the same proportions.
- * @param {Pick<import('./tiles').Tile, 'bounds'|'nodes'|'edges'>} tile
+ * @param {Pick<import('./tiles').Tile, 'bounds'|'nodes'|'edges'|'connectors'>} tile
  * @param {import('./document').DocumentOptions & {
  *   dependenciesById: Map<string, import('../sync/api').Dependency>,
  *   noteNumbersByTaskId: Map<string, number>,
  * }} context
  */
-export function renderTile({ bounds, nodes, edges }, frame, context) {
+export function renderTile({ bounds, nodes, edges, connectors }, frame, context) {
   const viewBox = `${bounds.x} ${bounds.y} ${bounds.width} ${bounds.height}`;
   const { edge: color } = lightColors;
   return renderElement('svg', { ...frame, viewBox }, [
@@ -84,6 +98,7 @@ export function renderTile({ bounds, nodes, edges }, frame, context) {
       { fill: color, stroke: color, 'stroke-width': EDGE_STROKE_WIDTH },
       edges.map((edge) => renderEdge(edge, context)),
     ),
+    ...connectors.map((connector) => renderConnector(connector, bounds)),
     ...nodes.map((node) => renderNode(node, context)),
   ]);
 }

@@ -10,6 +10,8 @@ import { U_TURN_REACH } from '../domain/flowchart/edgePath';
  * @property {{ x: number, y: number, width: number, height: number }} bounds In layout coordinates.
  * @property {LayoutNode[]} nodes Each lies wholly inside `bounds`, and is in no other tile.
  * @property {LayoutEdge[]} edges Those that may pass through `bounds`.
+ * @property {{ node: LayoutNode, tileIndex: number }[]} connectors Nodes of other tiles whose
+ *   edges end inside `bounds`.
  */
 
 /** The room around a tile's nodes, in which its edges show where they lead. */
@@ -39,20 +41,71 @@ function splitIntoBands(nodes, axis, maxLength) {
   return bands;
 }
 
-function overlapsRange(first, second, start, length) {
-  return (
-    Math.max(first, second) + U_TURN_REACH > start &&
-    Math.min(first, second) - U_TURN_REACH < start + length
+/** Returns the indexes of the bands that overlap the range from `start` to `end`. */
+function findBands(bands, start, end) {
+  let low = 0;
+  let high = bands.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (bands[middle].start + bands[middle].length > start) high = middle;
+    else low = middle + 1;
+  }
+  const indexes = [];
+  for (let index = low; index < bands.length && bands[index].start < end; index += 1) {
+    indexes.push(index);
+  }
+  return indexes;
+}
+
+/** Returns the tiles that the rectangle between two points overlaps, widened by `reach`. */
+function findTiles({ rowBands, columnBands, tilesByCell }, first, second, reach) {
+  const top = Math.min(first.y, second.y) - reach;
+  const left = Math.min(first.x, second.x) - reach;
+  return findBands(rowBands, top, Math.max(first.y, second.y) + reach).flatMap((row) =>
+    findBands(columnBands, left, Math.max(first.x, second.x) + reach)
+      .map((column) => tilesByCell.get(`${row},${column}`))
+      .filter(Boolean),
   );
 }
 
-function passesThrough({ points }, { x, y, width, height }) {
-  return points.some(
-    (point, index) =>
-      index > 0 &&
-      overlapsRange(points[index - 1].x, point.x, x, width) &&
-      overlapsRange(points[index - 1].y, point.y, y, height),
+function createTiles(rowBands, columnBands) {
+  const rowsByNode = new Map(
+    rowBands.flatMap(({ nodes }, row) => nodes.map((node) => [node, row])),
   );
+  const tilesByCell = new Map();
+  columnBands.forEach(({ start: x, length: width, nodes }, column) => {
+    for (const node of nodes) {
+      const row = rowsByNode.get(node);
+      const cell = `${row},${column}`;
+      if (!tilesByCell.has(cell)) {
+        const bounds = { x, y: rowBands[row].start, width, height: rowBands[row].length };
+        tilesByCell.set(cell, { row, column, bounds, nodes: [], edges: [], connectors: [] });
+      }
+      tilesByCell.get(cell).nodes.push(node);
+    }
+  });
+  return tilesByCell;
+}
+
+function assignEdges(grid, edges) {
+  for (const edge of edges) {
+    const { points } = edge;
+    const tiles = points
+      .slice(1)
+      .flatMap((end, index) => findTiles(grid, points[index], end, U_TURN_REACH));
+    for (const tile of new Set(tiles)) tile.edges.push(edge);
+  }
+}
+
+function assignConnectors(grid, tiles) {
+  tiles.forEach((ownTile, tileIndex) => {
+    for (const node of ownTile.nodes) {
+      const y = node.y + node.height / 2;
+      for (const tile of findTiles(grid, { x: node.x, y }, { x: node.x + node.width, y }, 0)) {
+        if (tile !== ownTile) tile.connectors.push({ node, tileIndex });
+      }
+    }
+  });
 }
 
 /**
@@ -60,24 +113,14 @@ function passesThrough({ points }, { x, y, width, height }) {
  * @param {Layout} layout
  * @returns {Tile[]} Row by row, without the tiles that have no node.
  */
-export function splitIntoTiles(layout, { width, height }) {
-  const rowBands = splitIntoBands(layout.nodes, 'y', height);
-  const rowsByNode = new Map(
-    rowBands.flatMap(({ nodes }, row) => nodes.map((node) => [node, row])),
+export function splitIntoTiles({ nodes, edges }, { width, height }) {
+  const rowBands = splitIntoBands(nodes, 'y', height);
+  const columnBands = splitIntoBands(nodes, 'x', width);
+  const grid = { rowBands, columnBands, tilesByCell: createTiles(rowBands, columnBands) };
+  const tiles = [...grid.tilesByCell.values()].sort(
+    (first, second) => first.row - second.row || first.column - second.column,
   );
-
-  const tiles = splitIntoBands(layout.nodes, 'x', width).flatMap((columnBand, column) => {
-    const columnEdges = layout.edges.filter(({ points }) =>
-      overlapsRange(points[0].x, points[points.length - 1].x, columnBand.start, columnBand.length),
-    );
-    const rows = new Set(columnBand.nodes.map((node) => rowsByNode.get(node)));
-    return Array.from(rows, (row) => {
-      const { start: y, length } = rowBands[row];
-      const bounds = { x: columnBand.start, y, width: columnBand.length, height: length };
-      const nodes = columnBand.nodes.filter((node) => rowsByNode.get(node) === row);
-      const edges = columnEdges.filter((edge) => passesThrough(edge, bounds));
-      return { row, column, bounds, nodes, edges };
-    });
-  });
-  return tiles.sort((first, second) => first.row - second.row || first.column - second.column);
+  assignEdges(grid, edges);
+  assignConnectors(grid, tiles);
+  return tiles;
 }

@@ -64,3 +64,10 @@ test('an edge between two tiles is in both', () => {
   const hasEdge = ({ edges }) => edges.some(({ dependencyId }) => dependencyId === '5>6');
   expect(tiles.map(hasEdge)).toEqual([true, true, false]);
 });
+
+test('a node that a tile would cut leaves a connector there', () => {
+  const nodes = [0, 640].map((y) => ({ x: 0, y, width: 148, height: 68 }));
+  nodes.push({ ...nodes[0], x: 196, y: 596 });
+  const [first] = splitIntoTiles({ nodes, edges: [] }, TILE_SIZE);
+  expect(first.connectors).toEqual([{ node: nodes[1], tileIndex: 1 }]);
+});

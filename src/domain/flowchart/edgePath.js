@@ -14,11 +14,13 @@ export const U_TURN_REACH = 40;
 const SAMPLES_PER_CURVE = 16;
 
 function formatPoint(x, y) {
+  'worklet';
   return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
 }
 
 /** 1 when the edge leaves and enters its nodes rightwards, and -1 when it does so leftwards. */
 function getHeading(points) {
+  'worklet';
   return points[1].x < points[0].x ? -1 : 1;
 }
 
@@ -27,6 +29,7 @@ function getHeading(points) {
  * S-curve within its own x range, and a vertical one a U-turn.
  */
 function buildCurves(points) {
+  'worklet';
   let heading = getHeading(points);
   return points.slice(1).map((point, index) => {
     const start = points[index];
@@ -44,6 +47,7 @@ function buildCurves(points) {
  * @returns {string} SVG path data of the edge's line, to be stroked.
  */
 export function buildEdgePath(points) {
+  'worklet';
   const commands = buildCurves(points).map(({ start, controlX, end }) => {
     const endText = formatPoint(end.x, end.y);
     if (start.y === end.y) return `L${endText}`;
@@ -57,6 +61,7 @@ export function buildEdgePath(points) {
  * @returns {string} SVG path data of the triangle whose tip is the last point, to be filled.
  */
 export function buildArrowheadPath(points) {
+  'worklet';
   const { x, y } = points[points.length - 1];
   const baseX = x - getHeading(points) * ARROWHEAD_LENGTH;
   const upperCorner = formatPoint(baseX, y - ARROWHEAD_HALF_WIDTH);

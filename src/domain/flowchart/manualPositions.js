@@ -8,6 +8,7 @@ const MINIMUM_FORWARD_DISTANCE = 16;
 
 /** Returns the ends of the horizontal runs of `points`, cut to the range between `left` and `right`. */
 function clipLanes(points, left, right) {
+  'worklet';
   return points.slice(1).flatMap((end, index) => {
     const start = points[index];
     const laneLeft = Math.max(start.x, left);
@@ -22,6 +23,7 @@ function clipLanes(points, left, right) {
 
 /** The y of a lane between the two nodes if there is room, or else below both. */
 function getReturnLaneY(source, target) {
+  'worklet';
   const gapTop = Math.min(source.y + source.height, target.y + target.height);
   const gapBottom = Math.max(source.y, target.y);
   if (gapBottom - gapTop >= LANE_PITCH) return (gapTop + gapBottom) / 2;
@@ -37,6 +39,7 @@ function getReturnLaneY(source, target) {
  * @returns {Point[]}
  */
 export function rerouteEdge(source, target, automaticPoints = []) {
+  'worklet';
   const start = { x: source.x + source.width, y: source.y + source.height / 2 };
   const end = { x: target.x, y: target.y + target.height / 2 };
   if (end.x - start.x >= MINIMUM_FORWARD_DISTANCE) {

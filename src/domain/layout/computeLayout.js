@@ -27,7 +27,10 @@ function arrangeComponent(component, dummyBudget) {
   const orderedLayers = reduceCrossings({ vertices, layers }, layeredEdges.length);
   const lanesHeight = assignBypassLanes(bypassEdges, layerCount);
   component.columnCount = layerCount;
-  component.height = assignCoordinates({ vertices, layers: orderedLayers }, lanesHeight);
+  component.height = assignCoordinates(
+    { vertices, layers: orderedLayers },
+    { top: lanesHeight, isTree: edges.length < nodes.length },
+  );
 }
 
 /**

@@ -194,6 +194,13 @@ describe('shape', () => {
     expect(columns).toEqual([0, 1, 2, 3, 4, 2, 3, 3]);
   });
 
+  test('a long, tangled plan does not drift into a staircase', () => {
+    const layout = computeLayout(generatePlan(1000, { seed: 1 }));
+    expect(layout.height).toBeLessThan(50 * ROW_PITCH);
+    expect(listOverlappingNodes(layout)).toEqual([]);
+    expect(listSegmentsThroughNodes(layout)).toEqual([]);
+  });
+
   test('unlinked tasks form a grid below the linked ones', () => {
     const [first, second, third, linked] = layOutLinks(5, [[3, 4]]).nodes;
     expect(first.y).toBeGreaterThan(linked.y + NODE_HEIGHT);

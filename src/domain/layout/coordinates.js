@@ -4,6 +4,13 @@ import { LANE_PITCH, NODE_HEIGHT, ROW_PITCH } from './dimensions';
 // The method of Brandes and Köpf: align vertices into straight blocks in four ways (with
 // predecessors or successors, upwards or downwards), and give each vertex the median result.
 
+const HALF_LANE_PITCH = LANE_PITCH / 2;
+const HALF_ROW_PITCH = ROW_PITCH / 2;
+const HALF_NODE_HEIGHT = NODE_HEIGHT / 2;
+
+/** A drawing may be this many times as tall as its fullest layer before it is compacted. */
+const MAXIMUM_STRETCH = 2;
+
 /**
  * For each vertex index, the index of the adjacent vertex of its layer in `direction` (or -1), and
  * the smallest distance between their centres.
@@ -19,8 +26,8 @@ function findAdjacency({ vertices, layers }, direction) {
     const adjacent = layer[adjacentPosition];
     adjacentIndexes[index] = adjacent.index;
     distances[index] =
-      (vertex.isDummy ? LANE_PITCH / 2 : ROW_PITCH / 2) +
-      (adjacent.isDummy ? LANE_PITCH / 2 : ROW_PITCH / 2);
+      (vertex.isDummy ? HALF_LANE_PITCH : HALF_ROW_PITCH) +
+      (adjacent.isDummy ? HALF_LANE_PITCH : HALF_ROW_PITCH);
   }
   return { adjacentIndexes, distances };
 }
@@ -82,25 +89,16 @@ function getMedianOfFour(first, second, third, fourth) {
   );
 }
 
-/**
- * Sets each vertex's `y`, so that the drawing starts at `top`.
- * @returns {number} The bottom of the drawing.
- */
-export function assignCoordinates(layeredGraph, top) {
+/** Sets each vertex's `y`. Returns the top and bottom of the drawing. */
+function placeVertices(layeredGraph, [predecessorCandidates, successorCandidates]) {
   const { vertices, layers } = layeredGraph;
   const reversedLayers = layers.slice().reverse();
-  const predecessorCandidates = findAlignmentCandidates(layeredGraph, 'predecessors');
-  const successorCandidates = findAlignmentCandidates(layeredGraph, 'successors');
   const [first, second, third, fourth] = [1, -1].flatMap((direction) => {
     const adjacency = findAdjacency(layeredGraph, direction);
     return [
-      placeBlocks(buildBlocks(layers, predecessorCandidates, direction), adjacency, direction),
-      placeBlocks(
-        buildBlocks(reversedLayers, successorCandidates, direction),
-        adjacency,
-        direction,
-      ),
-    ];
+      buildBlocks(layers, predecessorCandidates, direction),
+      buildBlocks(reversedLayers, successorCandidates, direction),
+    ].map((blocks) => placeBlocks(blocks, adjacency, direction));
   });
 
   let minimumY = Infinity;
@@ -109,12 +107,61 @@ export function assignCoordinates(layeredGraph, top) {
     vertex.y = Math.round(
       getMedianOfFour(first[index], second[index], third[index], fourth[index]),
     );
-    const halfHeight = (vertex.isDummy ? LANE_PITCH : NODE_HEIGHT) / 2;
+    const halfHeight = vertex.isDummy ? HALF_LANE_PITCH : HALF_NODE_HEIGHT;
     if (vertex.y - halfHeight < minimumY) minimumY = vertex.y - halfHeight;
     if (vertex.y + halfHeight > maximumY) maximumY = vertex.y + halfHeight;
   });
-  vertices.forEach((vertex) => {
-    vertex.y += top - minimumY;
+  return { minimumY, maximumY };
+}
+
+function getPitch(vertex) {
+  return 2 * (vertex.isDummy ? HALF_LANE_PITCH : HALF_ROW_PITCH);
+}
+
+function measureLayer(layer) {
+  let height = 0;
+  for (let position = 0; position < layer.length; position++) height += getPitch(layer[position]);
+  return height;
+}
+
+/** Keeps the candidates that are about level with their vertex when each layer is packed tightly. */
+function keepLevelCandidates({ vertices, layers }, candidatesBySide) {
+  const packedYs = new Array(vertices.length).fill(0);
+  layers.forEach((layer) => {
+    let top = -measureLayer(layer) / 2;
+    layer.forEach((vertex) => {
+      packedYs[vertex.index] = top + getPitch(vertex) / 2;
+      top += getPitch(vertex);
+    });
   });
-  return top + maximumY - minimumY;
+  return candidatesBySide.map((candidates) =>
+    candidates.map((medians, index) =>
+      medians.filter((median) => Math.abs(packedYs[median.index] - packedYs[index]) <= ROW_PITCH),
+    ),
+  );
+}
+
+/**
+ * Sets each vertex's `y`, so that the drawing starts at `top`.
+ * @param {{ top: number, isTree: boolean }} options A tree is as tall as centring it requires.
+ * @returns {number} The bottom of the drawing.
+ */
+export function assignCoordinates(layeredGraph, { top, isTree }) {
+  const { vertices, layers } = layeredGraph;
+  const candidatesBySide = ['predecessors', 'successors'].map((side) =>
+    findAlignmentCandidates(layeredGraph, side),
+  );
+  let extent = placeVertices(layeredGraph, candidatesBySide);
+
+  // In a long, tangled graph, straight blocks push each other into a tall and sparse staircase.
+  const sparseLayerHeight = (extent.maximumY - extent.minimumY) / MAXIMUM_STRETCH;
+  if (!isTree && layers.every((layer) => measureLayer(layer) < sparseLayerHeight)) {
+    extent = placeVertices(layeredGraph, keepLevelCandidates(layeredGraph, candidatesBySide));
+  }
+
+  const shift = top - extent.minimumY;
+  vertices.forEach((vertex) => {
+    vertex.y += shift;
+  });
+  return extent.maximumY + shift;
 }
