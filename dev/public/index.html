@@ -16,6 +16,10 @@
       #root {
         display: flex;
       }
+      /* React Native's views do not shrink by default. */
+      svg {
+        flex-shrink: 0;
+      }
       /* A phone draws no focus ring around a text field. */
       input,
       textarea {

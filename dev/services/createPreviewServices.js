@@ -43,6 +43,7 @@ export async function createPreviewServices({ apiUrl, now }) {
     orientation: createFakeOrientation(),
     PlaceMap: PreviewPlaceMap,
     printer: createBrowserPrinter(),
+    screenReader: { isEnabled: () => false },
     server: createServer(apiUrl),
     splashScreen: { hide() {} },
     tokenStorage: createBrowserTokenStorage(),

@@ -15,14 +15,6 @@ export function normalizeLine(text) {
   return normalizeMultilineText(text).replace(/\s+/g, ' ').trim().normalize('NFC');
 }
 
-/** Returns a form of `text` that is equal for texts that differ only in case and accents. */
-export function foldText(text) {
-  return normalizeLine(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .toLowerCase();
-}
-
 export function formatNumber(number) {
   return number.toLocaleString('en-US');
 }

@@ -16,6 +16,7 @@ import { createNotifier } from './notifier';
 import { createOrientation } from './orientation';
 import { PlaceMap } from './PlaceMap';
 import { createPrinter } from './printer';
+import { createScreenReader } from './screenReader';
 import { createServer } from './server';
 import { createSplashScreen } from './splashScreen';
 import { createTokenStorage } from './tokenStorage';
@@ -42,6 +43,7 @@ export function createServices() {
     orientation: createOrientation(),
     PlaceMap,
     printer: createPrinter(),
+    screenReader: createScreenReader(),
     server: createServer(config.apiUrl),
     splashScreen: createSplashScreen(),
     tokenStorage: createTokenStorage(),

@@ -119,7 +119,12 @@ export function Sheet({ title, onClose, onCloseRequest, hasOwnList = false, chil
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  background: { backgroundColor: colors.surface, borderRadius: radii.sheet },
+  background: {
+    backgroundColor: colors.surface,
+    borderRadius: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
   handle: { width: 38, height: 5, backgroundColor: colors.track },
   content: { paddingHorizontal: 20, paddingTop: 4, gap: 14 },
   listContent: { flex: 1, paddingHorizontal: 20, paddingTop: 4, gap: 14 },

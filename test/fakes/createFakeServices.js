@@ -41,6 +41,7 @@ export function createFakeServices({ api, clock, email }) {
     notifier: createFakeNotifier(),
     orientation: createFakeOrientation(),
     printer: createFakePrinter(),
+    screenReader: { isEnabled: () => false },
     server: createFakeServer(api, connectivity),
     splashScreen: { hide() {} },
     tokenStorage: createFakeTokenStorage(),

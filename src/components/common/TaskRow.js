@@ -12,14 +12,20 @@ import { createThemedStyles, useColors } from '../../ui/useTheme';
 import { DueChip } from './DueChip';
 import { TaskStateIcon } from './TaskStateIcon';
 
-function Detail({ icon: Icon, label, color = 'textMuted', dotColor }) {
+function Detail({ icon: Icon, label, color = 'textMuted', dotColor, ellipsizeMode }) {
   const colors = useColors();
   const styles = useStyles();
   return (
     <View style={styles.detail}>
       {dotColor && <ColorDot color={dotColor} />}
       {Icon && <Icon size={13} color={colors[color]} />}
-      <AppText variant="caption" color={color} numberOfLines={1} style={styles.detailLabel}>
+      <AppText
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        ellipsizeMode={ellipsizeMode}
+        style={styles.detailLabel}
+      >
         {label}
       </AppText>
     </View>

@@ -3,6 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 
 import { selectAccountId } from '../../store/slices/sessionSlice';
+import { ReorderScreen } from '../actual/ReorderScreen';
 import { SignInScreen } from '../auth/SignInScreen';
 import { PaywallScreen } from '../paywall/PaywallScreen';
 import { PlacePickerScreen } from '../places/PlacePickerScreen';
@@ -48,6 +49,7 @@ export function RootNavigator() {
           <Stack.Screen name="Tags" component={TagsScreen} />
           <Stack.Screen name="Places" component={PlacesScreen} />
           <Stack.Screen name="PlacePicker" component={PlacePickerScreen} options={MODAL_OPTIONS} />
+          <Stack.Screen name="Reorder" component={ReorderScreen} options={MODAL_OPTIONS} />
           <Stack.Screen name="Paywall" component={PaywallScreen} options={MODAL_OPTIONS} />
         </>
       ) : (

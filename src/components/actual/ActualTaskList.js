@@ -1,0 +1,95 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { LayoutAnimation, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
+
+import {
+  selectActionableGroups,
+  selectWaitingSections,
+} from '../../store/selectors/actualSelectors';
+import { AppText } from '../../ui/AppText';
+import { FlowIllustration } from '../../ui/FlowIllustration';
+import { durations, sizes } from '../../ui/theme';
+import { ADD_BUTTON_CLEARANCE } from '../common/AddButton';
+import { LocationNote } from '../places/LocationNote';
+import { ActualTaskRow } from './ActualTaskRow';
+import { GroupLabel } from './GroupLabel';
+import { HiddenDeadlineCard } from './HiddenDeadlineCard';
+import { listActualItems } from './listItems';
+import { SectionToggle } from './SectionToggle';
+
+export const NOTHING_ACTIONABLE_MESSAGE = 'Nothing actionable — add tasks in a project.';
+
+const ROW_ANIMATION = LayoutAnimation.create(durations.medium, 'easeInEaseOut', 'opacity');
+
+function ListHeader({ isEverythingWaiting }) {
+  return (
+    <>
+      <LocationNote />
+      <HiddenDeadlineCard />
+      {isEverythingWaiting && (
+        <View style={styles.waiting}>
+          <FlowIllustration width={150} />
+          <AppText variant="cardTitle" style={styles.waitingText}>
+            {NOTHING_ACTIONABLE_MESSAGE}
+          </AppText>
+        </View>
+      )}
+    </>
+  );
+}
+
+export function ActualTaskList() {
+  const listRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
+  const actionableGroups = useSelector(selectActionableGroups);
+  const waitingSections = useSelector(selectWaitingSections);
+  const [expandedStates, setExpandedStates] = useState([]);
+  useScrollToTop(listRef);
+
+  const items = useMemo(
+    () => listActualItems(actionableGroups, waitingSections, expandedStates),
+    [actionableGroups, waitingSections, expandedStates],
+  );
+
+  const animateNextLayout = useCallback(() => {
+    if (isMotionReduced) return;
+    listRef.current?.prepareForLayoutAnimationRender();
+    LayoutAnimation.configureNext(ROW_ANIMATION);
+  }, [isMotionReduced]);
+
+  function toggleSection(state) {
+    animateNextLayout();
+    setExpandedStates((states) =>
+      states.includes(state) ? states.filter((other) => other !== state) : [...states, state],
+    );
+  }
+
+  function renderItem({ item: { type, key, ...itemProps } }) {
+    if (type === 'label') return <GroupLabel groupKey={key} {...itemProps} />;
+    if (type === 'toggle') return <SectionToggle {...itemProps} onToggle={toggleSection} />;
+    return <ActualTaskRow {...itemProps} onBeforeLayoutChange={animateNextLayout} />;
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      // Otherwise a task that becomes the most urgent would be inserted above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={<ListHeader isEverythingWaiting={actionableGroups.length === 0} />}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: sizes.screenMargin, paddingBottom: ADD_BUTTON_CLEARANCE },
+  waiting: { paddingTop: 48, paddingBottom: 20, alignItems: 'center', gap: 24 },
+  waitingText: { maxWidth: 280, textAlign: 'center' },
+});

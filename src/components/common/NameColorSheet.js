@@ -1,0 +1,67 @@
+import { useFormik } from 'formik';
+import { useState } from 'react';
+import { object } from 'yup';
+
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { Button } from '../../ui/Button';
+import { ColorPicker } from '../../ui/ColorPicker';
+import { Sheet } from '../../ui/Sheet';
+import { TextField } from '../../ui/TextField';
+
+function NameColorForm({
+  initialValues,
+  nameSchema,
+  placeholder,
+  submitLabel,
+  onSubmit,
+  onNameChange,
+}) {
+  const { values, errors, submitCount, setFieldValue, submitForm } = useFormik({
+    initialValues,
+    validationSchema: object({ name: nameSchema }),
+    onSubmit: async ({ name, color }) => onSubmit({ name: nameSchema.cast(name), color }),
+  });
+  const isErrorShown = submitCount > 0 || values.name.trim() !== '';
+
+  function handleNameChange(name) {
+    setFieldValue('name', name);
+    onNameChange(name);
+  }
+
+  return (
+    <>
+      <TextField
+        label="Name"
+        isInSheet
+        autoFocus
+        placeholder={placeholder}
+        returnKeyType="done"
+        submitBehavior="submit"
+        value={values.name}
+        error={isErrorShown ? errors.name : undefined}
+        onChangeText={handleNameChange}
+        onSubmitEditing={submitForm}
+      />
+      <ColorPicker value={values.color} onChange={(color) => setFieldValue('color', color)} />
+      <Button label={submitLabel} onPress={submitForm} />
+    </>
+  );
+}
+
+/**
+ * The form of a project or a tag. `onSubmit` receives the valid, normalized `{ name, color }`, and
+ * closes the sheet if it saves them. `children` stand below the button.
+ */
+export function NameColorSheet({ title, onClose, children, ...formProps }) {
+  const [hasUnsavedName, setHasUnsavedName] = useState(false);
+  const confirmDiscard = useDiscardGuard(hasUnsavedName, onClose);
+  return (
+    <Sheet title={title} onClose={onClose} onCloseRequest={confirmDiscard}>
+      <NameColorForm
+        {...formProps}
+        onNameChange={(name) => setHasUnsavedName(name.trim() !== formProps.initialValues.name)}
+      />
+      {children}
+    </Sheet>
+  );
+}
