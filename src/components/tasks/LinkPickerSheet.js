@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 
+import { foldText } from '../../domain/foldText';
 import { listLinkCandidates } from '../../domain/taskLinks';
-import { foldText } from '../../domain/text';
 import { taskTitleSchema } from '../../domain/validation';
 import { createDependency } from '../../store/actions/dependencyActions';
 import { createTask } from '../../store/actions/taskActions';
