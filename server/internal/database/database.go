@@ -10,26 +10,16 @@ import (
 
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
-	gormlogger "gorm.io/gorm/logger"
 )
 
-const (
-	connectionLifetime = time.Hour
-	slowQueryThreshold = time.Second
-)
+const connectionLifetime = time.Hour
 
 // Open connects to databaseURL with at most poolSize connections.
 func Open(ctx context.Context, databaseURL string, poolSize int, logger *slog.Logger) (*gorm.DB, error) {
 	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
 		SkipDefaultTransaction: true,
 		DisableAutomaticPing:   true,
-		Logger: gormlogger.NewSlogLogger(logger, gormlogger.Config{
-			LogLevel:                  gormlogger.Warn,
-			SlowThreshold:             slowQueryThreshold,
-			IgnoreRecordNotFoundError: true,
-			// Parameters hold users' text and credentials, which stay out of the log.
-			ParameterizedQueries: true,
-		}),
+		Logger:                 newQueryLogger(logger),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("open DATABASE_URL: %w", err)

@@ -14,10 +14,10 @@ const allFieldsKey = "*"
 
 // applyEdits applies the edits in order. A rejected edit changes nothing, so the edits that depend
 // on it are rejected too.
-func (b *batch) applyEdits(edits []pendingEdit, schemas map[api.EntityType]entitySchema) error {
+func (b *batch) applyEdits(edits []pendingEdit) error {
 	var rejections []api.RejectedEdit
 	for _, edit := range edits {
-		err := b.applyEdit(edit, schemas[edit.EntityType])
+		err := b.applyEdit(edit)
 		if rejection, isRejected := errors.AsType[*editError](err); isRejected {
 			rejections = append(rejections, api.RejectedEdit{EditID: edit.ID, Code: rejection.code, Message: rejection.message})
 		} else if err != nil {
@@ -30,7 +30,7 @@ func (b *batch) applyEdits(edits []pendingEdit, schemas map[api.EntityType]entit
 	return nil
 }
 
-func (b *batch) applyEdit(edit pendingEdit, schema entitySchema) error {
+func (b *batch) applyEdit(edit pendingEdit) error {
 	if edit.parseError != nil {
 		return edit.parseError
 	}
@@ -38,7 +38,7 @@ func (b *batch) applyEdit(edit pendingEdit, schema entitySchema) error {
 		return b.updateUser(edit)
 	}
 	key := entityKey{edit.EntityType, edit.EntityID}
-	existing, err := getEntity[entity](b, key.entityType, key.id)
+	existing, err := b.getEntity(key.entityType, key.id)
 	isNew := errors.Is(err, errUnknownEntity) && edit.Operation == api.EditOperationCreate
 	if existing == nil && !isNew {
 		return err
@@ -51,17 +51,17 @@ func (b *batch) applyEdit(edit pendingEdit, schema entitySchema) error {
 		return b.createEntity(key, edit)
 	case edit.Operation == api.EditOperationDelete:
 		b.deleteEntity(key, existing)
-		return nil
 	default:
-		return b.updateEntity(key, existing, edit, schema)
+		b.updateEntity(key, existing, edit)
 	}
+	return nil
 }
 
 func (b *batch) dropDeletedReferences(values fieldValues) error {
 	if tagIDs, isSet := values["tagIds"].(model.UUIDArray); isSet {
 		remainingIDs := make(model.UUIDArray, 0, len(tagIDs))
 		for _, tagID := range tagIDs {
-			tag, err := getEntity[*model.Tag](b, api.EntityTypeTag, tagID)
+			tag, err := b.getEntity(api.EntityTypeTag, tagID)
 			if err != nil {
 				return err
 			}
@@ -72,7 +72,7 @@ func (b *batch) dropDeletedReferences(values fieldValues) error {
 		values["tagIds"] = remainingIDs
 	}
 	if placeID, isSet := values["placeId"].(uuid.UUID); isSet {
-		place, err := getEntity[*model.Place](b, api.EntityTypePlace, placeID)
+		place, err := b.getEntity(api.EntityTypePlace, placeID)
 		if err != nil {
 			return err
 		}
@@ -96,18 +96,16 @@ func claimFields(timestamps model.FieldTimestamps, values fieldValues, timestamp
 }
 
 // updateEntity also takes a create whose entity exists, and ignores its create-only fields.
-func (b *batch) updateEntity(key entityKey, existing entity, edit pendingEdit, schema entitySchema) error {
+func (b *batch) updateEntity(key entityKey, existing *entityState, edit pendingEdit) {
 	for name := range edit.values {
-		if schema[api.EditOperationUpdate][name] == nil {
+		if b.schemas[key.entityType].properties[api.EditOperationUpdate][name] == nil {
 			delete(edit.values, name)
 		}
 	}
-	claimFields(existing.GetRecord().FieldTimestamps, edit.values, edit.Timestamp)
-	if len(edit.values) == 0 {
-		return nil
+	claimFields(existing.FieldTimestamps, edit.values, edit.Timestamp)
+	if len(edit.values) > 0 {
+		b.putFields(key, existing, edit.values)
 	}
-	b.putEntity(key, existing)
-	return edit.values.assignTo(existing)
 }
 
 func (b *batch) updateUser(edit pendingEdit) error {
@@ -123,18 +121,19 @@ func (b *batch) updateUser(edit pendingEdit) error {
 }
 
 // deleteEntity updates the counts and graphs that later edits are checked against.
-func (b *batch) deleteEntity(key entityKey, existing entity) {
-	switch typed := existing.(type) {
-	case *model.Project:
-		b.accountTaskCount -= typed.TaskCount
-	case *model.Task:
-		b.addToTaskCount(b.entities[entityKey{api.EntityTypeProject, typed.ProjectID}].(*model.Project), -1)
-		if graph := b.graphs[typed.ProjectID]; graph != nil {
-			graph.removeTask(typed.ID)
+func (b *batch) deleteEntity(key entityKey, existing *entityState) {
+	graph := b.graphs[existing.ProjectID]
+	switch key.entityType {
+	case api.EntityTypeProject:
+		b.accountTaskCount -= existing.TaskCount
+	case api.EntityTypeTask:
+		b.addToTaskCount(b.entities[entityKey{api.EntityTypeProject, existing.ProjectID}], -1)
+		if graph != nil {
+			graph.removeTask(existing.ID)
 		}
-	case *model.Dependency:
-		if graph := b.graphs[typed.ProjectID]; graph != nil {
-			graph.removeEdge(typed.FromTaskID, typed.ToTaskID)
+	case api.EntityTypeDependency:
+		if graph != nil {
+			graph.removeEdge(existing.FromTaskID, existing.ToTaskID)
 		}
 	}
 	b.putTombstone(key)

@@ -25,47 +25,46 @@ type entityKey struct {
 // batch is the part of a user's data that one push refers to. A push loads it, applies the edits
 // in memory and saves it, so the number of statements does not depend on the number of edits.
 type batch struct {
-	user *model.User
-	now  model.Instant
+	schemas map[api.EntityType]entitySchema
+	user    *model.User
+	now     model.Instant
 
-	entities  map[entityKey]entity
+	entities  map[entityKey]*entityState
 	isDeleted map[entityKey]bool
 	// graphs holds the projects that the push adds links to.
 	graphs map[uuid.UUID]*dependencyGraph
 	// accountTaskCount is loaded only if the push creates a task.
 	accountTaskCount int
 
-	changedEntities map[entityKey]entity
-	newTombstones   []model.Tombstone
+	newTombstones []model.Tombstone
 }
 
-func newBatch(user *model.User, now time.Time) *batch {
+func newBatch(schemas map[api.EntityType]entitySchema, user *model.User, now time.Time) *batch {
 	return &batch{
-		user:            user,
-		now:             model.Instant{Time: now},
-		entities:        map[entityKey]entity{},
-		isDeleted:       map[entityKey]bool{},
-		graphs:          map[uuid.UUID]*dependencyGraph{},
-		changedEntities: map[entityKey]entity{},
+		schemas:   schemas,
+		user:      user,
+		now:       model.Instant{Time: now},
+		entities:  map[entityKey]*entityState{},
+		isDeleted: map[entityKey]bool{},
+		graphs:    map[uuid.UUID]*dependencyGraph{},
 	}
 }
 
 // getEntity returns the entity, or nil if it is deleted. It rejects an id that the user never had.
-func getEntity[E entity](b *batch, entityType api.EntityType, id uuid.UUID) (E, error) {
-	var none E
+func (b *batch) getEntity(entityType api.EntityType, id uuid.UUID) (*entityState, error) {
 	key := entityKey{entityType, id}
-	if b.isDeleted[key] {
-		return none, nil
+	found := b.entities[key]
+	switch {
+	case b.isDeleted[key]:
+		return nil, nil
+	case found == nil:
+		return nil, errUnknownEntity
+	case entityType == api.EntityTypeTask && b.isDeleted[entityKey{api.EntityTypeProject, found.ProjectID}]:
+		// The cascade from a project that this push deletes runs only when the batch is saved.
+		return nil, nil
+	default:
+		return found, nil
 	}
-	found, isFound := b.entities[key]
-	if !isFound {
-		return none, errUnknownEntity
-	}
-	// The cascade from a project that this push deletes runs only when the batch is saved.
-	if task, isTask := found.(*model.Task); isTask && b.isDeleted[entityKey{api.EntityTypeProject, task.ProjectID}] {
-		return none, nil
-	}
-	return found.(E), nil
 }
 
 func (b *batch) takeNextVersion() int64 {
@@ -73,22 +72,21 @@ func (b *batch) takeNextVersion() int64 {
 	return b.user.Version
 }
 
-// putEntity stores a new or edited entity under the user's next version.
-func (b *batch) putEntity(key entityKey, changed entity) {
-	changed.GetRecord().Version = b.takeNextVersion()
-	switch typed := changed.(type) {
-	case *model.Project:
-		typed.UpdatedAt = b.now
-	case *model.Task:
-		typed.UpdatedAt = b.now
+// putFields changes a new or existing entity, under the user's next version.
+func (b *batch) putFields(key entityKey, entity *entityState, values fieldValues) {
+	for name, value := range values {
+		entity.setColumn(b.schemas[key.entityType].columnNames[name], value)
 	}
-	b.entities[key] = changed
-	b.changedEntities[key] = changed
+	entity.setColumn("field_timestamps", entity.FieldTimestamps)
+	entity.setColumn("version", b.takeNextVersion())
+	if tables[key.entityType].hasUpdatedAt {
+		entity.setColumn("updated_at", b.now)
+	}
+	b.entities[key] = entity
 }
 
 func (b *batch) putTombstone(key entityKey) {
 	delete(b.entities, key)
-	delete(b.changedEntities, key)
 	b.isDeleted[key] = true
 	b.newTombstones = append(b.newTombstones, model.Tombstone{
 		OwnerID:    b.user.ID,
@@ -99,8 +97,8 @@ func (b *batch) putTombstone(key entityKey) {
 }
 
 // addToTaskCount keeps the project's version, because clients do not see the count.
-func (b *batch) addToTaskCount(project *model.Project, delta int) {
+func (b *batch) addToTaskCount(project *entityState, delta int) {
 	project.TaskCount += delta
 	b.accountTaskCount += delta
-	b.changedEntities[entityKey{api.EntityTypeProject, project.ID}] = project
+	project.setColumn("task_count", project.TaskCount)
 }

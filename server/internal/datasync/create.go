@@ -13,28 +13,30 @@ const (
 	maxTasksPerAccount        = 100_000
 )
 
-func (b *batch) createEntity(key entityKey, edit pendingEdit) error {
-	created := tables[key.entityType].newEntity(b.user.ID)
-	*created.GetRecord() = model.Record{
+func (b *batch) createEntity(key entityKey, edit pendingEdit) (err error) {
+	created := &entityState{
 		ID:              key.id,
 		FieldTimestamps: model.FieldTimestamps{allFieldsKey: edit.Timestamp},
-	}
-	err := edit.values.assignTo(created)
-	if err != nil {
-		return err
+		ProjectID:       edit.values.getID("projectId"),
+		FromTaskID:      edit.values.getID("fromTaskId"),
+		ToTaskID:        edit.values.getID("toTaskId"),
+		isNew:           true,
+		changes:         columnValues{"owner_id": b.user.ID, "id": key.id},
 	}
 	isAdded := true
-	switch typed := created.(type) {
-	case *model.Task:
-		isAdded, err = b.addTaskToProject(typed)
-	case *model.Dependency:
-		isAdded, err = b.addDependencyToGraph(typed)
+	switch key.entityType {
+	case api.EntityTypeProject:
+		created.setColumn("task_count", 0)
+	case api.EntityTypeTask:
+		isAdded, err = b.addTaskToProject(created)
+	case api.EntityTypeDependency:
+		isAdded, err = b.addDependencyToGraph(created)
 	}
 	if err != nil {
 		return err
 	}
 	if isAdded {
-		b.putEntity(key, created)
+		b.putFields(key, created, edit.values)
 	} else {
 		// The tombstone makes the device's later edits of this entity no-ops too.
 		b.putTombstone(key)
@@ -43,8 +45,8 @@ func (b *batch) createEntity(key entityKey, edit pendingEdit) error {
 }
 
 // addTaskToProject returns false if the project is deleted.
-func (b *batch) addTaskToProject(task *model.Task) (bool, error) {
-	project, err := getEntity[*model.Project](b, api.EntityTypeProject, task.ProjectID)
+func (b *batch) addTaskToProject(task *entityState) (bool, error) {
+	project, err := b.getEntity(api.EntityTypeProject, task.ProjectID)
 	switch {
 	case project == nil:
 		return false, err
@@ -58,10 +60,10 @@ func (b *batch) addTaskToProject(task *model.Task) (bool, error) {
 }
 
 // addDependencyToGraph returns false if the link exists, or if something it refers to is deleted.
-func (b *batch) addDependencyToGraph(dependency *model.Dependency) (bool, error) {
-	project, projectErr := getEntity[*model.Project](b, api.EntityTypeProject, dependency.ProjectID)
-	prerequisite, prerequisiteErr := getEntity[*model.Task](b, api.EntityTypeTask, dependency.FromTaskID)
-	dependent, dependentErr := getEntity[*model.Task](b, api.EntityTypeTask, dependency.ToTaskID)
+func (b *batch) addDependencyToGraph(dependency *entityState) (bool, error) {
+	project, projectErr := b.getEntity(api.EntityTypeProject, dependency.ProjectID)
+	prerequisite, prerequisiteErr := b.getEntity(api.EntityTypeTask, dependency.FromTaskID)
+	dependent, dependentErr := b.getEntity(api.EntityTypeTask, dependency.ToTaskID)
 	graph := b.graphs[dependency.ProjectID]
 	switch {
 	case project == nil || prerequisite == nil || dependent == nil:

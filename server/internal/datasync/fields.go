@@ -6,6 +6,8 @@ import (
 	"slices"
 
 	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/google/uuid"
+	"gorm.io/gorm/schema"
 
 	"thenly/server/internal/api"
 )
@@ -14,8 +16,18 @@ import (
 // uuid.UUID and model.UUIDArray.
 type fieldValues map[string]any
 
-// entitySchema holds the schemas of the fields that each operation may carry.
-type entitySchema map[api.EditOperation]map[string]*openapi3.Schema
+// getID returns uuid.Nil if the field is absent or null.
+func (f fieldValues) getID(name string) uuid.UUID {
+	id, _ := f[name].(uuid.UUID)
+	return id
+}
+
+// entitySchema describes an entity type's writable fields, by JSON name.
+type entitySchema struct {
+	// properties holds the fields that each operation may carry.
+	properties  map[api.EditOperation]openapi3.Schemas
+	columnNames map[string]string
+}
 
 var schemaNames = map[api.EntityType]string{
 	api.EntityTypeUser:       "User",
@@ -29,17 +41,21 @@ var schemaNames = map[api.EntityType]string{
 func buildEntitySchemas(spec *openapi3.T) map[api.EntityType]entitySchema {
 	schemas := map[api.EntityType]entitySchema{}
 	for entityType, schemaName := range schemaNames {
-		schema := entitySchema{api.EditOperationCreate: {}, api.EditOperationUpdate: {}}
+		creatable, updatable, columnNames := openapi3.Schemas{}, openapi3.Schemas{}, map[string]string{}
 		for name, property := range spec.Components.Schemas[schemaName].Value.Properties {
 			if property.Value.ReadOnly {
 				continue
 			}
-			schema[api.EditOperationCreate][name] = property.Value
+			creatable[name] = property
 			if property.Value.Extensions["x-create-only"] == nil {
-				schema[api.EditOperationUpdate][name] = property.Value
+				updatable[name] = property
 			}
+			columnNames[name] = schema.NamingStrategy{}.ColumnName("", name)
 		}
-		schemas[entityType] = schema
+		schemas[entityType] = entitySchema{
+			properties:  map[api.EditOperation]openapi3.Schemas{api.EditOperationCreate: creatable, api.EditOperationUpdate: updatable},
+			columnNames: columnNames,
+		}
 	}
 	return schemas
 }
@@ -53,7 +69,7 @@ func (s entitySchema) parseFields(edit api.Edit) (fieldValues, error) {
 	if err := json.Unmarshal(edit.Fields, &fields); err != nil {
 		return nil, errInvalidFields
 	}
-	properties := s[edit.Operation]
+	properties := s.properties[edit.Operation]
 	// Sorted, so that an edit with several invalid fields always gets the same message.
 	names := slices.Sorted(maps.Keys(fields))
 	isIncomplete := edit.Operation == api.EditOperationCreate && len(names) < len(properties)
@@ -61,20 +77,11 @@ func (s entitySchema) parseFields(edit api.Edit) (fieldValues, error) {
 		return nil, errInvalidFields
 	}
 	for _, name := range names {
-		value, err := parseField(name, properties[name], fields[name])
+		value, err := parseField(name, properties[name].Value, fields[name])
 		if err != nil {
 			return nil, err
 		}
 		fields[name] = value
 	}
 	return fields, nil
-}
-
-// assignTo sets the struct fields of destination that have these JSON names, and no others.
-func (f fieldValues) assignTo(destination any) error {
-	encoded, err := json.Marshal(f)
-	if err != nil {
-		return err
-	}
-	return json.Unmarshal(encoded, destination)
 }

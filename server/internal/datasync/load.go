@@ -64,8 +64,8 @@ func (b *batch) load(tx *gorm.DB, edits []pendingEdit) error {
 	}
 	// Deleting a task changes its project's task count.
 	for _, edit := range edits {
-		task, isTask := b.entities[entityKey{edit.EntityType, edit.EntityID}].(*model.Task)
-		if isTask && edit.Operation == api.EditOperationDelete {
+		task := b.entities[entityKey{api.EntityTypeTask, edit.EntityID}]
+		if task != nil && edit.Operation == api.EditOperationDelete {
 			keys.add(api.EntityTypeProject, task.ProjectID)
 		}
 	}
@@ -87,12 +87,13 @@ func (b *batch) loadEntities(tx *gorm.DB, keys keySet, entityTypes ...api.Entity
 		if len(ids) == 0 {
 			continue
 		}
-		entities, err := tables[entityType].findEntities(tx, b.user.ID, ids)
-		if err != nil {
+		var entities []*entityState
+		source := tables[entityType]
+		if err := tx.Table(source.name).Select(source.stateColumns).Where(ownedIDsCondition, b.user.ID, ids).Find(&entities).Error; err != nil {
 			return err
 		}
 		for _, found := range entities {
-			b.entities[entityKey{entityType, found.GetRecord().ID}] = found
+			b.entities[entityKey{entityType, found.ID}] = found
 		}
 	}
 	return nil

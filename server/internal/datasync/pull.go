@@ -104,7 +104,7 @@ func (p *Page) load(tx *gorm.DB, userID uuid.UUID, since int64, limit int) error
 		if !slices.ContainsFunc(changes, func(c change) bool { return c.TableName == tableName }) {
 			continue
 		}
-		err := tx.Omit("field_timestamps").Where("owner_id = ? AND version > ? AND version <= ?", userID, since, p.Cursor).
+		err := tx.Session(&gorm.Session{QueryFields: true}).Where("owner_id = ? AND version > ? AND version <= ?", userID, since, p.Cursor).
 			Order("version").Find(rows).Error
 		if err != nil {
 			return err

@@ -62,11 +62,11 @@ func (s *Service) applyNewEdits(tx *gorm.DB, user *model.User, parsedEdits []pen
 	if err := checkEntitlement(user, edits, now); err != nil {
 		return err
 	}
-	b := newBatch(user, now)
+	b := newBatch(s.schemas, user, now)
 	if err := b.load(tx, edits); err != nil {
 		return err
 	}
-	if err := b.applyEdits(edits, s.schemas); err != nil {
+	if err := b.applyEdits(edits); err != nil {
 		return err
 	}
 	return b.save(tx)

@@ -1,6 +1,7 @@
 package datasync
 
 import (
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"thenly/server/internal/api"
@@ -37,7 +38,7 @@ func (b *batch) saveDeletions(tx *gorm.DB) (map[api.EntityType]model.UUIDArray, 
 		deletedIDs[entityType] = append(deletedIDs[entityType], tombstone.EntityID)
 	}
 	for entityType, ids := range deletedIDs {
-		if err := tables[entityType].deleteEntities(tx, b.user.ID, ids); err != nil {
+		if err := tx.Table(tables[entityType].name).Where(ownedIDsCondition, b.user.ID, ids).Delete(nil).Error; err != nil {
 			return nil, err
 		}
 	}
@@ -45,12 +46,23 @@ func (b *batch) saveDeletions(tx *gorm.DB) (map[api.EntityType]model.UUIDArray, 
 }
 
 func (b *batch) saveChangedEntities(tx *gorm.DB) error {
-	entitiesByType := map[api.EntityType][]entity{}
-	for key, changed := range b.changedEntities {
-		entitiesByType[key.entityType] = append(entitiesByType[key.entityType], changed)
-	}
-	for entityType, entities := range entitiesByType {
-		if err := tables[entityType].saveEntities(tx, entities); err != nil {
+	for entityType, destination := range tables {
+		var newRows []columnValues
+		changedRows := map[uuid.UUID]columnValues{}
+		for key, entity := range b.entities {
+			if key.entityType != entityType || entity.changes == nil {
+				continue
+			}
+			if entity.isNew {
+				newRows = append(newRows, entity.changes)
+			} else {
+				changedRows[key.id] = entity.changes
+			}
+		}
+		if err := insertRows(tx, destination.name, newRows); err != nil {
+			return err
+		}
+		if err := updateRows(tx, destination.name, b.user.ID, changedRows); err != nil {
 			return err
 		}
 	}

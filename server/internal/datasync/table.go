@@ -2,68 +2,47 @@ package datasync
 
 import (
 	"github.com/google/uuid"
-	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"thenly/server/internal/api"
 	"thenly/server/internal/model"
 )
 
-// entity is a pointer to a project, task, dependency, tag or place.
-type entity interface {
-	GetRecord() *model.Record
-}
+const ownedIDsCondition = "owner_id = ? AND id = ANY(?)"
 
-// table stores the entities of one type.
-type table interface {
-	newEntity(ownerID uuid.UUID) entity
-	findEntities(tx *gorm.DB, ownerID uuid.UUID, ids model.UUIDArray) ([]entity, error)
-	saveEntities(tx *gorm.DB, entities []entity) error
-	deleteEntities(tx *gorm.DB, ownerID uuid.UUID, ids model.UUIDArray) error
+// table describes the storage of one entity type.
+type table struct {
+	name string
+	// stateColumns are the columns of entityState that the table has.
+	stateColumns string
+	hasUpdatedAt bool
 }
 
 var tables = map[api.EntityType]table{
-	api.EntityTypeProject:    newTable(func(id uuid.UUID) *model.Project { return &model.Project{OwnerID: id} }),
-	api.EntityTypeTask:       newTable(func(id uuid.UUID) *model.Task { return &model.Task{OwnerID: id} }),
-	api.EntityTypeDependency: newTable(func(id uuid.UUID) *model.Dependency { return &model.Dependency{OwnerID: id} }),
-	api.EntityTypeTag:        newTable(func(id uuid.UUID) *model.Tag { return &model.Tag{OwnerID: id} }),
-	api.EntityTypePlace:      newTable(func(id uuid.UUID) *model.Place { return &model.Place{OwnerID: id} }),
+	api.EntityTypeProject:    {name: "projects", stateColumns: "id, field_timestamps, task_count", hasUpdatedAt: true},
+	api.EntityTypeTask:       {name: "tasks", stateColumns: "id, field_timestamps, project_id", hasUpdatedAt: true},
+	api.EntityTypeDependency: {name: "dependencies", stateColumns: "id, field_timestamps, project_id, from_task_id, to_task_id"},
+	api.EntityTypeTag:        {name: "tags", stateColumns: "id, field_timestamps"},
+	api.EntityTypePlace:      {name: "places", stateColumns: "id, field_timestamps"},
 }
 
-const ownedIDsCondition = "owner_id = ? AND id = ANY(?)"
+// entityState is what a push needs to know of an entity. Its content, such as notes, is never read.
+type entityState struct {
+	ID              uuid.UUID
+	FieldTimestamps model.FieldTimestamps
+	ProjectID       uuid.UUID
+	FromTaskID      uuid.UUID
+	ToTaskID        uuid.UUID
+	// TaskCount lets a push check the task limits without counting rows.
+	TaskCount int
 
-type gormTable[E entity] struct {
-	newRow func(ownerID uuid.UUID) E
+	isNew bool
+	// changes holds the columns to write.
+	changes columnValues
 }
 
-func newTable[E entity](newRow func(ownerID uuid.UUID) E) table {
-	return gormTable[E]{newRow: newRow}
-}
-
-func (t gormTable[E]) newEntity(ownerID uuid.UUID) entity { return t.newRow(ownerID) }
-
-func (t gormTable[E]) findEntities(tx *gorm.DB, ownerID uuid.UUID, ids model.UUIDArray) ([]entity, error) {
-	var rows []E
-	if err := tx.Where(ownedIDsCondition, ownerID, ids).Find(&rows).Error; err != nil {
-		return nil, err
+func (e *entityState) setColumn(name string, value any) {
+	if e.changes == nil {
+		e.changes = columnValues{}
 	}
-	entities := make([]entity, len(rows))
-	for index, row := range rows {
-		entities[index] = row
-	}
-	return entities, nil
-}
-
-// saveEntities writes whole rows. A push holds at most 500 edits, which keeps the statement below
-// PostgreSQL's 65,535 parameters.
-func (t gormTable[E]) saveEntities(tx *gorm.DB, entities []entity) error {
-	rows := make([]E, len(entities))
-	for index, row := range entities {
-		rows[index] = row.(E)
-	}
-	return tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(rows).Error
-}
-
-func (t gormTable[E]) deleteEntities(tx *gorm.DB, ownerID uuid.UUID, ids model.UUIDArray) error {
-	return tx.Where(ownedIDsCondition, ownerID, ids).Delete(t.newRow(uuid.Nil)).Error
+	e.changes[name] = value
 }
