@@ -132,6 +132,15 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
     expect(response).toMatchObject({ status: 400, body: { code: 'invalid_request' } });
   });
 
+  test('task 5,001 of a project is refused', async () => {
+    const createTasks = (length) => Array.from({ length }, () => createTask(project));
+    for (let pushCount = 0; pushCount < 9; pushCount += 1) await client.apply(...createTasks(500));
+
+    expect(await client.getRejections(...createTasks(500))).toMatchObject([
+      { code: 'limit_exceeded', message: 'A project can have at most 5,000 tasks.' },
+    ]);
+  });
+
   test('a push above 1 MiB is a 413', async () => {
     const response = await client.push(updateEntity(task, { notes: 'a'.repeat(1024 * 1024) }));
     expect(response).toMatchObject({ status: 413, body: { code: 'request_too_large' } });
