@@ -28,10 +28,13 @@ export function printDocument(browser, { html }) {
   return withDocument(browser, html, (page) => page.pdf({ preferCSSPageSize: true }));
 }
 
+function runPdfToText(pdf, options) {
+  return execFileSync('pdftotext', [...options, '-', '-'], { input: pdf, encoding: 'utf8' });
+}
+
 /** Returns the text of each page in drawing order, with single spaces between words and lines. */
 export function extractPageTexts(pdf) {
-  const text = execFileSync('pdftotext', ['-raw', '-', '-'], { input: pdf, encoding: 'utf8' });
-  return text
+  return runPdfToText(pdf, ['-raw'])
     .split('\f')
     .slice(0, -1)
     .map((pageText) => pageText.replace(/\s+/g, ' '));
@@ -39,7 +42,7 @@ export function extractPageTexts(pdf) {
 
 /** Returns the size of the first page, in whole points. */
 export function readPageSize(pdf) {
-  const info = execFileSync('pdfinfo', ['-'], { input: pdf, encoding: 'utf8' });
-  const [, width, height] = info.match(/Page size:\s+([\d.]+) x ([\d.]+)/);
+  const markup = runPdfToText(pdf, ['-bbox', '-l', '1']);
+  const [, width, height] = markup.match(/<page width="([\d.]+)" height="([\d.]+)"/);
   return { width: Math.round(width), height: Math.round(height) };
 }

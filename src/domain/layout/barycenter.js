@@ -1,5 +1,5 @@
-/** Up to this size, insertion sort beats a comparator call for each comparison. */
-const INSERTION_SORT_LIMIT = 64;
+/** Up to this size, insertion sort is faster than setting up a native sort. */
+const INSERTION_SORT_LIMIT = 24;
 
 /** Keys are whole multiples of 1 / KEY_SCALE positions: without a JIT, integers are much faster. */
 const KEY_SCALE = 16_384;
@@ -8,14 +8,23 @@ export function assignPositions(layer) {
   for (let position = 0; position < layer.length; position++) layer[position].position = position;
 }
 
-function sortByKey(layer) {
-  if (layer.length > INSERTION_SORT_LIMIT) {
-    layer.sort(
-      (first, second) => first.sortKey - second.sortKey || first.position - second.position,
-    );
-    assignPositions(layer);
-    return;
+/** Sorts numbers that each hold a key and a position, which needs no comparator calls. */
+function sortNatively(layer) {
+  const size = layer.length;
+  const entries = new Float64Array(size);
+  for (let position = 0; position < size; position++) {
+    entries[position] = layer[position].sortKey * size + position;
   }
+  entries.sort();
+  const unsorted = layer.slice();
+  for (let position = 0; position < size; position++) {
+    const vertex = unsorted[entries[position] % size];
+    vertex.position = position;
+    layer[position] = vertex;
+  }
+}
+
+function sortByInsertion(layer) {
   let greatestKey = layer[0].sortKey;
   let isChanged = false;
   for (let position = 1; position < layer.length; position++) {
@@ -45,7 +54,7 @@ function sortByKey(layer) {
  */
 export function sortByBarycenter(layer, usesPredecessors, reversesTies) {
   if (layer.length < 2) return;
-  let sortKey = -KEY_SCALE;
+  let sortKey = 0;
   for (let position = 0; position < layer.length; position++) {
     const vertex = layer[position];
     const neighbors = usesPredecessors ? vertex.predecessors : vertex.successors;
@@ -55,9 +64,10 @@ export function sortByBarycenter(layer, usesPredecessors, reversesTies) {
       for (let index = 1; index < neighborCount; index++) sortKey += neighbors[index].position;
       sortKey *= KEY_SCALE;
       if (neighborCount > 1) sortKey = (sortKey / neighborCount) | 0;
-      if (reversesTies) sortKey -= position;
+      if (reversesTies) sortKey += layer.length - position;
     }
     vertex.sortKey = sortKey;
   }
-  sortByKey(layer);
+  if (layer.length > INSERTION_SORT_LIMIT) sortNatively(layer);
+  else sortByInsertion(layer);
 }

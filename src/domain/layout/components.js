@@ -17,8 +17,8 @@ import { NODE_HEIGHT } from './dimensions';
  * @property {Node} source
  * @property {Node} target
  * @property {boolean} isReversed True when its ends were swapped to break a cycle.
- * @property {import('./layeredGraph').Vertex[]|null} dummies One for each layer that it crosses.
- * @property {number|null} laneY Set instead of `dummies` when it runs above its component.
+ * @property {import('./layeredGraph').Vertex|null} firstDummy In the first layer that it crosses.
+ * @property {number|null} laneY Set when it runs above its component.
  *
  * @typedef {object} Component
  * @property {Node[]} nodes In creation order.
@@ -53,7 +53,7 @@ export function buildGraph(taskIds, dependencies) {
     const source = nodesByTaskId.get(fromTaskId);
     const target = nodesByTaskId.get(toTaskId);
     if (source === undefined || target === undefined || source === target) return;
-    const edge = { dependencyId, source, target, isReversed: false, dummies: null, laneY: null };
+    const edge = { dependencyId, source, target, isReversed: false, firstDummy: null, laneY: null };
     source.outgoing.push(edge);
     target.incoming.push(edge);
     edges.push(edge);

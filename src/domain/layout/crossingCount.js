@@ -4,11 +4,12 @@ function countLayerCrossings(layer, nextLayerSize) {
   let crossingCount = 0;
   for (let position = 0; position < layer.length; position++) {
     const { successors } = layer[position];
-    for (let index = successors.length - 1; index >= 0; index--) {
+    const lastIndex = successors.length - 1;
+    for (let index = lastIndex; index >= 0; index--) {
       let slot = nextLayerSize - successors[index].position - 1;
       for (; slot > 0; slot &= slot - 1) crossingCount += endCounts[slot];
     }
-    for (let index = successors.length - 1; index >= 0; index--) {
+    for (let index = lastIndex; index >= 0; index--) {
       let slot = nextLayerSize - successors[index].position;
       for (; slot <= nextLayerSize; slot += slot & -slot) endCounts[slot]++;
     }

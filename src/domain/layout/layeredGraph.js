@@ -12,14 +12,14 @@
  * @property {number} y Its vertical centre.
  */
 
-function addVertex(vertices, layer, isDummy) {
+function addVertex(vertices, layer, isDummy, predecessors) {
   const vertex = {
     index: vertices.length,
     isDummy,
     layer,
     position: -1,
-    predecessors: [],
-    successors: [],
+    predecessors,
+    successors: isDummy ? [null] : [],
     initialPosition: -1,
     sortKey: 0,
     y: 0,
@@ -28,19 +28,23 @@ function addVertex(vertices, layer, isDummy) {
   return vertex;
 }
 
+// A dummy's lists are created with their one slot, because pushing would reserve room for many.
+function addSuccessor(vertex, successor) {
+  if (vertex.isDummy) vertex.successors[0] = successor;
+  else vertex.successors.push(successor);
+}
+
 function addSegments(vertices, edge) {
   const { source, target } = edge;
   let previous = source.vertex;
-  edge.dummies = [];
   for (let layer = source.layer + 1; layer < target.layer; layer++) {
-    const dummy = addVertex(vertices, layer, true);
-    edge.dummies.push(dummy);
-    dummy.predecessors.push(previous);
-    previous.successors.push(dummy);
+    const dummy = addVertex(vertices, layer, true, [previous]);
+    addSuccessor(previous, dummy);
+    edge.firstDummy ??= dummy;
     previous = dummy;
   }
   target.vertex.predecessors.push(previous);
-  previous.successors.push(target.vertex);
+  addSuccessor(previous, target.vertex);
 }
 
 // Depth-first order draws a tree without crossings, with siblings in creation order. A task
@@ -76,7 +80,7 @@ function fillLayers(nodes, layerCount) {
 export function buildLayeredGraph(nodes, edges, layerCount) {
   const vertices = [];
   nodes.forEach((node) => {
-    node.vertex = addVertex(vertices, node.layer, false);
+    node.vertex = addVertex(vertices, node.layer, false, []);
   });
   edges.forEach((edge) => addSegments(vertices, edge));
   return { vertices, layers: fillLayers(nodes, layerCount) };
