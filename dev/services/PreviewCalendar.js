@@ -6,35 +6,32 @@ import { getISODay } from 'date-fns/getISODay';
 import { isSameDay } from 'date-fns/isSameDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { DayDisc } from '../../src/components/dates/DayDisc';
 import { WEEKDAY_NAMES } from '../../src/domain/recurrenceLabels';
 import { useDateContext } from '../../src/hooks/useDateContext';
 import { AppText } from '../../src/ui/AppText';
 import { IconButton } from '../../src/ui/IconButton';
 import { ChevronLeftIcon, ChevronRightIcon } from '../../src/ui/icons';
 import { Touchable } from '../../src/ui/Touchable';
-import { createThemedStyles } from '../../src/ui/useTheme';
 
 const COLUMN_PERCENT = 14.28;
 
 function DayButton({ day, isSelected, ...touchableProps }) {
-  const styles = useStyles();
   const { now } = useDateContext();
-  const unselectedColor = isSameDay(day, now) ? 'primary' : 'text';
   return (
     <Touchable aria-label={format(day, 'd MMMM yyyy')} style={styles.cell} {...touchableProps}>
-      <View style={[styles.disc, isSelected && styles.selectedDisc]}>
-        <AppText variant="label" color={isSelected ? 'onPrimary' : unselectedColor}>
-          {day.getDate()}
-        </AppText>
-      </View>
+      <DayDisc
+        label={day.getDate()}
+        isSelected={isSelected}
+        color={isSameDay(day, now) ? 'primary' : 'text'}
+      />
     </Touchable>
   );
 }
 
 export function PreviewCalendar({ label, value, minimumDate, onChange }) {
-  const styles = useStyles();
   const [month, setMonth] = useState(startOfMonth(value));
   const days = eachDayOfInterval({ start: month, end: endOfMonth(month) });
 
@@ -76,12 +73,10 @@ export function PreviewCalendar({ label, value, minimumDate, onChange }) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   month: { flex: 1, paddingLeft: 4 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   weekday: { width: `${COLUMN_PERCENT}%`, paddingVertical: 6, textAlign: 'center' },
   cell: { width: `${COLUMN_PERCENT}%`, height: 44, alignItems: 'center', justifyContent: 'center' },
-  disc: { width: 38, height: 38, borderRadius: 19, alignItems: 'center', justifyContent: 'center' },
-  selectedDisc: { backgroundColor: colors.primary },
-}));
+});

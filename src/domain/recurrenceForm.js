@@ -54,19 +54,19 @@ export function createRule({ freq, interval, weekdays, hasEnd, endDate, hideUnti
 
 /**
  * Returns what saving `form` would give `task`: its recurrence and its next due dates. While the form
- * is invalid, only `errors` is set, with a message for the field `weekdays` or `endDate`.
+ * is invalid, only `errorMessage` is set.
  */
 export function previewRecurrence(task, form, now) {
   const rule = createRule(form);
-  if (rule.byWeekday?.length === 0) return { errors: { weekdays: 'Choose at least one day.' } };
+  if (rule.byWeekday?.length === 0) return { errorMessage: 'Choose at least one day of the week.' };
 
   const { dueAt, recurrence } = getRecurrenceFields(task, rule, now);
   if (rule.until !== null && rule.until < format(dueAt, 'yyyy-MM-dd')) {
-    return { errors: { endDate: 'Choose an end on or after the first due day.' } };
+    return { errorMessage: 'Choose an end on or after the first due day.' };
   }
 
   const laterDueAts = listOccurrencesAfter({ dueAt, recurrence }, now, {
     limit: PREVIEW_DATE_COUNT - 1,
   });
-  return { errors: null, recurrence, dueAts: [dueAt, ...laterDueAts] };
+  return { errorMessage: null, recurrence, dueAts: [dueAt, ...laterDueAts] };
 }

@@ -38,7 +38,7 @@ function RecurrenceForm({ task, onSave }) {
   const styles = useStyles();
   const { now } = useDateContext();
   const [form, setForm] = useState(() => createRecurrenceForm(task, now));
-  const { errors, recurrence, dueAts } = previewRecurrence(task, form, now);
+  const { errorMessage, recurrence, dueAts } = previewRecurrence(task, form, now);
   const createSetter = (name) => (value) => setForm({ ...form, [name]: value });
 
   return (
@@ -53,7 +53,6 @@ function RecurrenceForm({ task, onSave }) {
         {form.freq === 'weekly' && (
           <WeekdayPicker value={form.weekdays} onChange={createSetter('weekdays')} />
         )}
-        <FieldError message={errors?.weekdays} style={styles.error} />
         <Divider />
         <SwitchRow
           label="Hide until it is due"
@@ -77,14 +76,20 @@ function RecurrenceForm({ task, onSave }) {
             onChange={createSetter('endDate')}
           />
         )}
-        <FieldError message={errors?.endDate} />
       </View>
-      {errors === null && <RecurrenceSummary recurrence={recurrence} dueAts={dueAts} />}
+      {/* The error takes the summary's space, so that the weekdays do not move under a finger. */}
+      {errorMessage === null ? (
+        <RecurrenceSummary recurrence={recurrence} dueAts={dueAts} />
+      ) : (
+        <View style={[styles.summary, styles.invalidSummary]}>
+          <FieldError message={errorMessage} />
+        </View>
+      )}
       <SheetActions
         canClear={task.recurrence !== null}
         clearLabel="Don’t repeat"
         onClear={() => onSave(null)}
-        canSave={errors === null}
+        canSave={errorMessage === null}
         onSave={() => onSave(createRule(form))}
       />
     </>
@@ -102,6 +107,13 @@ export function RecurrenceSheet({ task, onSave, onClose }) {
 
 const useStyles = createThemedStyles((colors) => ({
   row: { paddingHorizontal: 0 },
-  error: { paddingBottom: 12 },
-  summary: { padding: 14, gap: 4, borderRadius: radii.button, backgroundColor: colors.primarySoft },
+  summary: {
+    minHeight: 68,
+    padding: 14,
+    gap: 4,
+    justifyContent: 'center',
+    borderRadius: radii.button,
+    backgroundColor: colors.primarySoft,
+  },
+  invalidSummary: { backgroundColor: colors.dangerSoft },
 }));

@@ -15,9 +15,9 @@ export function AutosavedInput({ field, variant, style, ...inputProps }) {
   const { isReadOnly, guardWrite } = useWriteGuard();
   const { value } = field.inputProps;
   return (
-    <View style={style}>
+    <View>
       {isReadOnly ? (
-        <Touchable onPress={guardWrite(field.finishEditing)} style={styles.input}>
+        <Touchable onPress={guardWrite(field.finishEditing)} style={[styles.input, style]}>
           <AppText variant={variant} color={value ? 'text' : 'textMuted'}>
             {value || inputProps.placeholder}
           </AppText>
@@ -27,7 +27,7 @@ export function AutosavedInput({ field, variant, style, ...inputProps }) {
           multiline
           scrollEnabled={false}
           textAlignVertical="top"
-          style={[typography[variant], styles.input]}
+          style={[typography[variant], styles.input, style]}
           {...inputProps}
           {...field.inputProps}
         />

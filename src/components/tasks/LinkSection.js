@@ -25,12 +25,12 @@ const TEXTS = {
   prerequisite: {
     heading: 'Depends on',
     addLabel: 'Add a task that this depends on',
-    lateReason: 'due after this task, which cannot start before then',
+    lateReason: 'due after this task, but must be done first',
   },
   dependent: {
     heading: 'Unlocks',
     addLabel: 'Add a task that this unlocks',
-    lateReason: 'due before this task, which has to be done first',
+    lateReason: 'due before this task, but must wait for it',
   },
 };
 

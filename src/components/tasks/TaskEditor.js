@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
@@ -12,6 +12,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { CheckIcon, CircleCheckIcon, RotateCcwIcon } from '../../ui/icons';
 import { sizes } from '../../ui/theme';
+import { createThemedStyles } from '../../ui/useTheme';
 import { LinkSection } from './LinkSection';
 import { TaskFieldsCard } from './TaskFieldsCard';
 import { TaskTextCard } from './TaskTextCard';
@@ -50,6 +51,7 @@ function CompletionButton({ view, onCompleted }) {
 }
 
 export function TaskEditor({ view, onCompleted }) {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { task, state } = view;
   return (
@@ -73,7 +75,12 @@ export function TaskEditor({ view, onCompleted }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   content: { paddingHorizontal: sizes.screenMargin, paddingTop: 4, paddingBottom: 24, gap: 10 },
-  footer: { paddingHorizontal: sizes.screenMargin, paddingTop: 8 },
-});
+  footer: {
+    paddingHorizontal: sizes.screenMargin,
+    paddingTop: 10,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

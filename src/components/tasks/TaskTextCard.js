@@ -28,7 +28,15 @@ function TitleInput({ task }) {
 
 function NotesInput({ task }) {
   const field = useAutosavedField({ task, name: 'notes', schema: taskNotesSchema });
-  return <AutosavedInput field={field} label="Notes" placeholder="Notes" variant="body" />;
+  return (
+    <AutosavedInput
+      field={field}
+      label="Notes"
+      placeholder="Notes"
+      variant="body"
+      style={styles.notes}
+    />
+  );
 }
 
 /** A task's title, notes and colour. */
@@ -63,6 +71,7 @@ export function TaskTextCard({ view: { task, project, color } }) {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 8, paddingVertical: 8 },
   text: { paddingHorizontal: 8 },
+  notes: { paddingTop: 0 },
   resetButton: {
     minHeight: sizes.touchTarget,
     marginBottom: -8,
