@@ -1,9 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/src/jestUtils';
 import { Rect, Text } from 'react-native-svg';
 
 import { NODE_HEIGHT, NODE_WIDTH } from '../../src/domain/layout/dimensions';
+import { selectProjectView } from '../../src/store/selectors/viewSelectors';
+import { createDevice } from './device';
+import { createPlan } from './plan';
+import { renderApp } from './renderApp';
 
 export const CANVAS_SIZE = { width: 390, height: 700 };
 
@@ -13,6 +17,28 @@ const SETTLE_INTERVAL = 100;
 export async function layOutCanvas(size = CANVAS_SIZE) {
   const canvas = await screen.findByTestId('flowchart');
   await act(async () => fireEvent(canvas, 'layout', { nativeEvent: { layout: size } }));
+}
+
+/**
+ * Opens the flowchart of a synced project.
+ * @param {Parameters<typeof createPlan>[1]} plan
+ * @param {{ focusTitle?: string }} [options]
+ */
+export async function renderFlowchart(plan, { focusTitle } = {}) {
+  const device = await createDevice();
+  const { projectId, taskIds } = createPlan(device, plan);
+  const params = { projectId, focusTaskId: taskIds[focusTitle] };
+  const navigation = await renderApp(device, 'Project', params);
+  await layOutCanvas();
+
+  /** Returns the project's dependencies as pairs of titles. */
+  function listLinks() {
+    const { dependencies, tasksById } = device.select(selectProjectView, projectId).graph;
+    return dependencies.map(({ fromTaskId, toTaskId }) =>
+      [fromTaskId, toTaskId].map((taskId) => tasksById.get(taskId).title),
+    );
+  }
+  return { device, navigation, projectId, taskIds, listLinks };
 }
 
 export function getNode(title) {

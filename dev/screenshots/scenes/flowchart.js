@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns';
 
 import { PALETTE } from '../../../src/domain/colors';
+import { generateTasks } from '../../../test/helpers/generateTasks';
 import { createPlanEdits } from '../../sampleData/createSampleEdits';
 import { SCENE_NOW } from '../sceneTime';
 
@@ -32,22 +33,6 @@ function withTasks(tasks) {
   const projects = [{ name: 'Move house', color: PALETTE[1].value, tasks }];
   const edits = createPlanEdits({ projects }, SCENE_NOW);
   return { projectName: 'Move house', account: { hasSampleData: false, edits } };
-}
-
-/** Returns branching workstreams of 25 tasks each. */
-function generateTasks(taskCount) {
-  return Array.from({ length: taskCount }, (_, index) => {
-    const step = index % 25;
-    const distances = step % 4 === 3 ? [1, 3] : [1 + (index % 3)];
-    return {
-      title: `Step ${index + 1}`,
-      color: PALETTE[Math.floor(index / 25) % PALETTE.length].value,
-      isDone: step < 2,
-      prerequisites: distances
-        .filter((distance) => distance <= step)
-        .map((distance) => `Step ${index + 1 - distance}`),
-    };
-  });
 }
 
 function holdLink(phone, sourceTitle, target) {

@@ -50,7 +50,7 @@ export function Canvas({
   const { scene } = sceneState;
   const drag = useDrag();
   const selectedTaskId = type === 'task' ? taskId : null;
-  useViewportFollowing({ viewport, scene, size, selectedTaskId, sheetHeight });
+  useViewportFollowing({ viewport, scene, size, clearArea, tagIds, selectedTaskId, sheetHeight });
 
   const sharedProps = { projectView, interaction, viewport, size, drag };
   const sheetProps = {

@@ -22,8 +22,8 @@ const EDGE_STYLES = {
 
 /** Zoomed out further, lines keep the width that they have on the screen at this scale. */
 const MIN_STROKE_SCALE = 0.3;
-/** More edges than this in one style only hide the nodes, and take longer than a frame to draw. */
-const MAX_EDGE_COUNT = 1500;
+/** Zoomed far out, more edges than this only hide the nodes and take longer than a frame to draw. */
+const MAX_OVERVIEW_EDGE_COUNT = 1500;
 /** Of more moving edges than this, the paths cannot be built within a frame. */
 const MAX_ANIMATED_EDGE_COUNT = 300;
 
@@ -106,12 +106,14 @@ function EdgeGroup({ edges, style, scale, isInTransition, ...motionProps }) {
 }
 
 /** Draws all edges of one style as one path, so that the number of views does not grow. */
-export function EdgeLayer({ edges, getEdgeEmphasis, ...groupProps }) {
+export function EdgeLayer({ edges, getEdgeEmphasis, isDetailed, ...groupProps }) {
   const edgesByEmphasis = { dimmed: [], normal: [], chain: [], selected: [] };
   for (const edge of edges) edgesByEmphasis[getEdgeEmphasis(edge.dependency)].push(edge);
 
   return Object.entries(EDGE_STYLES)
-    .filter(([emphasis]) => edgesByEmphasis[emphasis].length <= MAX_EDGE_COUNT)
+    .filter(
+      ([emphasis]) => isDetailed || edgesByEmphasis[emphasis].length <= MAX_OVERVIEW_EDGE_COUNT,
+    )
     .map(([emphasis, style]) => (
       <EdgeGroup key={emphasis} edges={edgesByEmphasis[emphasis]} style={style} {...groupProps} />
     ));

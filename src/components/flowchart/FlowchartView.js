@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { hideCompletedTasks } from '../../domain/flowchart/filters';
 import { AddButton } from '../common/AddButton';
@@ -36,20 +37,23 @@ export function FlowchartView({ projectView, filter, focusTaskId, onAddTask }) {
     if (width > 0 && height > 0) setSize({ width, height });
   }
 
+  // A sheet's closing animation would keep the canvas on screen after it has unmounted.
   return (
-    <View testID="flowchart" onLayout={handleLayout} style={styles.container}>
-      {size && (
-        <Canvas
-          projectView={projectView}
-          graph={graph}
-          tagIds={filter.tagIds}
-          size={size}
-          onAddTask={handleAddTask}
-          {...interactionState}
-        />
-      )}
-      {interaction === IDLE && <AddButton label="Add a task" onPress={() => onAddTask({})} />}
-    </View>
+    <LayoutAnimationConfig skipExiting>
+      <View testID="flowchart" onLayout={handleLayout} style={styles.container}>
+        {size && (
+          <Canvas
+            projectView={projectView}
+            graph={graph}
+            tagIds={filter.tagIds}
+            size={size}
+            onAddTask={handleAddTask}
+            {...interactionState}
+          />
+        )}
+        {interaction === IDLE && <AddButton label="Add a task" onPress={() => onAddTask({})} />}
+      </View>
+    </LayoutAnimationConfig>
   );
 }
 

@@ -24,8 +24,9 @@ const STRIKE_HEIGHT = titleFontSize * 0.3;
 
 /** Stacked translucent shapes stand in for a blur, which the phones would compute on every frame. */
 const GLOW_LAYERS = [
-  { spread: 2, y: 3.5, opacity: 0.08 },
-  { spread: 0.5, y: 2.5, opacity: 0.14 },
+  { spread: 3, y: 4, opacity: 0.04 },
+  { spread: 1.75, y: 3, opacity: 0.07 },
+  { spread: 0.5, y: 2, opacity: 0.12 },
 ];
 
 // A group's own `opacity` makes Android allocate a screen-sized bitmap for it on every frame.

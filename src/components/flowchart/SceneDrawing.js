@@ -64,6 +64,7 @@ export function SceneDrawing({
         <EdgeLayer
           edges={edges}
           getEdgeEmphasis={getEdgeEmphasis}
+          isDetailed={isDetailed}
           scale={region.scale}
           scene={scene}
           animatedRevision={animatedRevision}

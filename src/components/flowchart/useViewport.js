@@ -12,17 +12,26 @@ export function useViewport(initialViewport) {
   const x = useSharedValue(initialViewport.x);
   const y = useSharedValue(initialViewport.y);
   const scale = useSharedValue(initialViewport.scale);
+  const destination = useSharedValue(null);
 
-  return useMemo(
-    () => ({
+  return useMemo(() => {
+    function read() {
+      'worklet';
+      return { x: x.get(), y: y.get(), scale: scale.get() };
+    }
+
+    return {
       // Reanimated finds what an animated prop depends on by searching its closure for these.
       values: { x, y, scale },
-      read() {
+      read,
+      /** Where `animateTo` is heading, so that a second adjustment builds on the first. */
+      readDestination() {
         'worklet';
-        return { x: x.get(), y: y.get(), scale: scale.get() };
+        return destination.get() ?? read();
       },
       jumpTo(target) {
         'worklet';
+        destination.set(null);
         x.set(target.x);
         y.set(target.y);
         scale.set(target.scale);
@@ -30,6 +39,7 @@ export function useViewport(initialViewport) {
       animateTo(target) {
         'worklet';
         const config = { duration: durations.medium };
+        destination.set(target);
         x.set(withTiming(target.x, config));
         y.set(withTiming(target.y, config));
         scale.set(withTiming(target.scale, config));
@@ -41,11 +51,11 @@ export function useViewport(initialViewport) {
       },
       stopAnimation() {
         'worklet';
+        destination.set(null);
         cancelAnimation(x);
         cancelAnimation(y);
         cancelAnimation(scale);
       },
-    }),
-    [x, y, scale],
-  );
+    };
+  }, [x, y, scale, destination]);
 }

@@ -2,7 +2,8 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useStore } from 'react-redux';
 
-import { revealRectangle } from '../../domain/canvas/framing';
+import { findNodeToRecover, frameTasks, revealRectangle } from '../../domain/canvas/framing';
+import { matchesTagFilter } from '../../domain/flowchart/filters';
 import { selectReplica } from '../../store/slices/replicaSlice';
 import { getClearArea } from './clearArea';
 
@@ -21,13 +22,25 @@ function findLocallyAddedNode(scene, state) {
   return scene.nodes.find((node) => isAdded(node) && queuedIds.has(node.taskId));
 }
 
-/** Keeps in view the selected node, an added node, and the centre when the phone is rotated. */
-export function useViewportFollowing({ viewport, scene, size, selectedTaskId, sheetHeight }) {
+/**
+ * Keeps in view the selected node, an added node, and the centre when the phone is rotated. When a
+ * filter or a new layout leaves nothing in view, it goes to the nearest node that matches.
+ */
+export function useViewportFollowing({
+  viewport,
+  scene,
+  size,
+  clearArea,
+  tagIds,
+  selectedTaskId,
+  sheetHeight,
+}) {
   const store = useStore();
   const previousSizeRef = useRef(size);
 
   function revealNode(node, coveredHeight) {
-    viewport.animateTo(revealRectangle(viewport.read(), node, getClearArea(size, coveredHeight)));
+    const area = getClearArea(size, coveredHeight);
+    viewport.animateTo(revealRectangle(viewport.readDestination(), node, area));
   }
 
   const revealSelectedNode = useEffectEvent(() => {
@@ -40,12 +53,20 @@ export function useViewportFollowing({ viewport, scene, size, selectedTaskId, sh
     if (node) revealNode(node, QUICK_ADD_SHEET_HEIGHT + KeyboardController.state().height);
   });
 
+  const recoverEmptyViewport = useEffectEvent(() => {
+    const matchingNodes = scene.nodes.filter(({ taskId }) =>
+      matchesTagFilter(scene.graph.tasksById.get(taskId), tagIds),
+    );
+    const node = findNodeToRecover(matchingNodes, viewport.readDestination(), size);
+    if (node) viewport.animateTo(frameTasks(scene, [node.taskId], clearArea));
+  });
+
   useEffect(() => {
     const previousSize = previousSizeRef.current;
     previousSizeRef.current = size;
     // A change of the height alone comes from a banner, and the canvas stays as it is.
     if (previousSize.width === size.width) return;
-    const { x, y, scale } = viewport.read();
+    const { x, y, scale } = viewport.readDestination();
     viewport.animateTo({
       x: x + (size.width - previousSize.width) / 2,
       y: y + (size.height - previousSize.height) / 2,
@@ -53,6 +74,7 @@ export function useViewportFollowing({ viewport, scene, size, selectedTaskId, sh
     });
   }, [viewport, size]);
 
+  useEffect(() => recoverEmptyViewport(), [scene.revision, tagIds]);
   useEffect(() => revealSelectedNode(), [selectedTaskId, sheetHeight]);
   useEffect(() => revealAddedNode(), [scene.layout]);
 }

@@ -14,7 +14,7 @@ import { getAncestorIds, getDescendantIds, hasDependency } from '../projectGraph
 
 /** @returns {'duplicate'|'cycle'|null} Why `targetId` cannot wait for `taskId`. */
 export function findLinkConflict(graph, { taskId, targetId }) {
-  if (!graph.tasksById.has(targetId)) return null;
+  if (!graph.tasksById.has(taskId) || !graph.tasksById.has(targetId)) return null;
   if (hasDependency(graph, taskId, targetId)) return 'duplicate';
   return getAncestorIds(graph, taskId).has(targetId) ? 'cycle' : null;
 }

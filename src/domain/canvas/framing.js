@@ -1,5 +1,6 @@
-import { getCenter, uniteRectangles } from './rectangles';
-import { clamp, MIN_SCALE } from './viewport';
+import { findNearestNode } from './hitTest';
+import { getCenter, intersectsRectangle, uniteRectangles } from './rectangles';
+import { clamp, getVisibleRectangle, MIN_SCALE } from './viewport';
 
 /** @import { Rectangle } from './rectangles' */
 /** @import { Viewport } from './viewport' */
@@ -82,6 +83,13 @@ export function listOpeningTaskIds({ viewsByState }, graph) {
   return (viewsByState[state] ?? [])
     .map(({ task }) => task.id)
     .filter((taskId) => graph.tasksById.has(taskId));
+}
+
+/** Returns the nearest of `nodes` when the viewport shows none of them, and otherwise null. */
+export function findNodeToRecover(nodes, viewport, size) {
+  const visibleRectangle = getVisibleRectangle(viewport, size);
+  if (nodes.some((node) => intersectsRectangle(visibleRectangle, node))) return null;
+  return findNearestNode(nodes, getCenter(visibleRectangle));
 }
 
 /** The start of the rectangle wins when it is longer than the area. */
