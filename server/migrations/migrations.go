@@ -12,6 +12,7 @@ import (
 var migrations = []*gormigrate.Migration{
 	createAccounts,
 	createEntities,
+	createPurchases,
 }
 
 // Run applies the pending migrations in one transaction. The advisory lock makes instances that
