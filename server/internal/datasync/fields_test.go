@@ -122,3 +122,14 @@ func TestNoFieldValueFailsTheRequest(t *testing.T) {
 	}
 	assert.NotEmpty(t, d.pull(t, 0).Tasks)
 }
+
+func TestPushIgnoresEnvelopeKeysInAnotherCase(t *testing.T) {
+	d := newDevice(t, apptest.Start(t))
+	encoded, err := json.Marshal(synctest.CreateTag())
+	require.NoError(t, err)
+	body := fmt.Appendf(nil, `{"edits": [%s, "ENTITYTYPE": "note"}]}`, encoded[:len(encoded)-1])
+
+	response := d.server.SendJSON(t, http.MethodPost, "/sync", d.session.Tokens.AccessToken, json.RawMessage(body))
+
+	assert.Equal(t, http.StatusOK, response.Status)
+}
