@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../ui/Chip';
-import { EyeOffIcon, XIcon } from '../../ui/icons';
+import { XIcon } from '../../ui/icons';
 import { sizes } from '../../ui/theme';
 
 /** The project's tags as chips, and a chip that shows while completed tasks are hidden. */
@@ -16,9 +16,9 @@ export function FilterBar({ tags, filter, onToggleTag, onClearTags, onShowComple
     >
       {filter.isCompletedHidden && (
         <Chip
-          label="Completed"
-          aria-label="Show completed"
-          icon={EyeOffIcon}
+          label="Done hidden"
+          accessibilityHint="Shows completed tasks"
+          isSelected
           trailingIcon={XIcon}
           onPress={onShowCompleted}
         />

@@ -1,5 +1,3 @@
-import { StyleSheet, View } from 'react-native';
-
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { CircleCheckIcon } from '../../ui/icons';
@@ -8,7 +6,7 @@ import { AddButton } from '../common/AddButton';
 /** Shows when every task is done and completed tasks are hidden. */
 export function FinishedProject({ onShowCompleted, onAddTask }) {
   return (
-    <View style={styles.container}>
+    <>
       <EmptyState
         icon={CircleCheckIcon}
         title="Every task is done"
@@ -17,10 +15,6 @@ export function FinishedProject({ onShowCompleted, onAddTask }) {
         <Button label="Show them" variant="soft" onPress={onShowCompleted} />
       </EmptyState>
       <AddButton label="Add task" onPress={() => onAddTask({})} />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-});

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DIMMED_OPACITY } from '../../domain/flowchart/nodeStyle';
 import { describeTaskState } from '../../domain/stateLabels';
 import { useDateContext } from '../../hooks/useDateContext';
 import { CardSegment } from '../../ui/Card';
@@ -29,7 +28,7 @@ export const ProjectListRow = memo(function ProjectListRow({
       <View style={[{ paddingLeft: indent }, isDimmed && styles.dimmed]}>
         <TaskRow
           view={view}
-          details={[{ label: describeTaskState(view, now, formats) }]}
+          details={[{ label: describeTaskState(view, now, formats), ellipsizeMode: 'middle' }]}
           isMuted={view.state !== 'actionable'}
           accessibilityHint={isDimmed ? 'Has none of the selected tags' : undefined}
           accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
@@ -42,5 +41,5 @@ export const ProjectListRow = memo(function ProjectListRow({
 });
 
 const styles = StyleSheet.create({
-  dimmed: { opacity: DIMMED_OPACITY },
+  dimmed: { opacity: 0.35 },
 });

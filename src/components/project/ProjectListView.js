@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { listInDependencyOrder } from '../../domain/flowchart/dependencyOrder';
@@ -53,7 +53,7 @@ export function ProjectListView({ projectView, filter, focusTaskId, onAddTask })
   }
 
   return (
-    <View style={styles.container}>
+    <>
       <FlashList
         key={focusTaskId}
         data={rows}
@@ -70,10 +70,6 @@ export function ProjectListView({ projectView, filter, focusTaskId, onAddTask })
       {menuTask && (
         <TaskMenuSheet task={menuTask} onAddTask={onAddTask} onClose={() => setMenuTaskId(null)} />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-});

@@ -18,9 +18,8 @@ export function TagFormSheet({ tag, onDelete, onClose }) {
     color: tag?.color ?? suggestColor(tags),
   }));
 
-  function saveTag(values) {
-    const changes = Object.entries(values).filter(([name, value]) => value !== initialValues[name]);
-    if (dispatch(tag ? updateTag(tag.id, Object.fromEntries(changes)) : createTag(values))) {
+  function saveTag(values, changedValues) {
+    if (dispatch(tag ? updateTag(tag.id, changedValues) : createTag(values))) {
       onClose();
     }
   }
