@@ -59,6 +59,7 @@ func OpenDatabase(t testing.TB) *gorm.DB {
 
 // NewLogger returns a logger that writes warnings and errors to the test's output.
 func NewLogger(t testing.TB) *slog.Logger {
+	t.Helper()
 	return slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
 }
 
