@@ -13,7 +13,11 @@ function createWidgetPlugins({ applicationId }) {
         name: WIDGET_NAME,
         displayName: WIDGET_LABEL,
         description: WIDGET_DESCRIPTION,
-        supportedFamilies: ['systemSmall', 'systemMedium', 'systemLarge'],
+        ios: {
+          supportedFamilies: ['systemSmall', 'systemMedium', 'systemLarge'],
+          // The default margins leave no room for five rows in the medium size.
+          contentMarginsDisabled: true,
+        },
       },
     ],
   };

@@ -1,3 +1,22 @@
-export function createBackgroundHandlers() {
-  return {};
+import { loadApp, reconcileDevice, synchronize } from './actions/appActions';
+import { selectDeviceState } from './slices/deviceSlice';
+
+/**
+ * What the system can ask of the app without a view. It may suspend the process as soon as a
+ * handler resolves, so each one waits until reminders, geofences and the widget are up to date.
+ */
+export function createBackgroundHandlers({ dispatch, getState }) {
+  return {
+    async onRefresh() {
+      dispatch(loadApp());
+      await dispatch(synchronize());
+      await dispatch(reconcileDevice());
+    },
+
+    async loadWidgetSnapshot() {
+      dispatch(loadApp());
+      await dispatch(reconcileDevice());
+      return selectDeviceState(getState()).widgetSnapshot;
+    },
+  };
 }

@@ -7,7 +7,12 @@ export const deviceSlice = createSlice({
     accountId: null,
     signInAttempt: null,
     insidePlaceIds: [],
+    /** @type {Record<string, string[]>} By task id. */
     scheduledNotificationIds: {},
+    /** @type {{ taskId: string, dueAt: string, at: number }[]} */
+    reminderSnoozes: [],
+    hasOfferedNotifications: false,
+    /** @type {import('../../domain/widgetContent').WidgetSnapshot|null} */
     widgetSnapshot: null,
   },
   reducers: {
