@@ -22,12 +22,18 @@ const NODE_TEST_PATTERNS = [
   '<rootDir>/test/build/**/*.test.js',
 ];
 
+// Jest 29 misreads the wildcard exports of this package.
+const CHRONO_MAPPING = {
+  '^chrono-node/en$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/en',
+};
+
 function createNodeProject(displayName, testMatch, options) {
   return {
     displayName,
     testMatch,
     testEnvironment: 'node',
     transform: { '\\.js$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
+    moduleNameMapper: CHRONO_MAPPING,
     ...options,
   };
 }
@@ -44,6 +50,7 @@ function createPhoneProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/helpers/setUpPhone.js'],
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
     moduleNameMapper: {
+      ...CHRONO_MAPPING,
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',

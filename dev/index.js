@@ -1,17 +1,14 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { registerRootComponent } from 'expo';
-import { TextInput } from 'react-native';
 
 import { App } from '../App';
 import { loadApp } from '../src/store/actions/appActions';
 import { startSession } from '../src/store/actions/sessionActions';
 import { createAppStore } from '../src/store/createAppStore';
 import { selectAccountId } from '../src/store/slices/sessionSlice';
+import { emulatePhoneInputs } from './emulatePhoneInputs';
 import { DevPanel } from './panel/DevPanel';
 import { createPreviewServices } from './services/createPreviewServices';
-
-// The bottom sheet calls this method of React Native, which react-native-web lacks.
-TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
 /** A browser driver sets `previewOptions` before the page loads, and then uses `preview`. */
 async function startPreview({ session, ...options }) {
@@ -33,4 +30,5 @@ async function startPreview({ session, ...options }) {
   globalThis.preview = { services, store, navigation: navigationRef };
 }
 
+emulatePhoneInputs();
 startPreview({ apiUrl: process.env.EXPO_PUBLIC_API_URL, ...globalThis.previewOptions });

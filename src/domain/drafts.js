@@ -3,7 +3,7 @@
  * @typedef {Omit<import('../sync/api').Edit, 'id'|'timestamp'>} Draft
  */
 
-const TASK_DEFAULTS = {
+export const TASK_DEFAULTS = {
   notes: '',
   color: null,
   tagIds: [],

@@ -14,3 +14,6 @@ export const MAX_TAGS_PER_TASK = 100;
 export const MAX_TASKS_PER_PROJECT = 5000;
 export const MAX_DEPENDENCIES_PER_PROJECT = 20_000;
 export const MAX_TASKS_PER_ACCOUNT = 100_000;
+
+export const MAX_PASTED_LINE_COUNT = 1000;
+export const MAX_BACKUP_MEGABYTES = 20;

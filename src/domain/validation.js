@@ -35,3 +35,13 @@ export const placeNameSchema = createNameSchema(
 );
 export const taskNotesSchema = createTextSchema(normalizeMultilineText, MAX_TEXT_LENGTHS.taskNotes);
 export const delegatedToSchema = createTextSchema(normalizeLine, MAX_TEXT_LENGTHS.delegatedTo);
+
+/** Returns the message for `text`, or null when `schema` accepts it. */
+export function findValidationError(schema, text) {
+  try {
+    schema.validateSync(text);
+    return null;
+  } catch (error) {
+    return error.message;
+  }
+}

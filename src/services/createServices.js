@@ -25,6 +25,7 @@ import { createWidget } from './widget';
 /** Everything that needs the phone. The rest of the app reaches the device through this alone. */
 export function createServices() {
   return {
+    appVersion: config.version,
     authBrowser: createAuthBrowser(config.redirectUri),
     billing: createBilling(config),
     clock: { now: Date.now },

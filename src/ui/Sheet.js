@@ -9,6 +9,7 @@ import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { durations, radii } from './theme';
 import { createThemedStyles } from './useTheme';
 
@@ -19,11 +20,19 @@ const TOP_GAP = 12;
  * A bottom sheet that opens when it mounts and closes when it unmounts. `onClose` must unmount it.
  * Its children render in a portal: keep a form's state in a child, so that typing does not lag.
  * @param {object} props
+ * @param {string} [props.closeLabel] Adds a button beside the title that closes the sheet.
  * @param {boolean} [props.hasOwnList] The child is a sheet list, and the sheet has a fixed height.
  * @param {() => void} [props.onCloseRequest] When set, the backdrop and the back button call it
  *   instead of closing, and dragging does not close. For sheets that hold unsaved text.
  */
-export function Sheet({ title, onClose, onCloseRequest, hasOwnList = false, children }) {
+export function Sheet({
+  title,
+  closeLabel,
+  onClose,
+  onCloseRequest,
+  hasOwnList = false,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
@@ -74,9 +83,20 @@ export function Sheet({ title, onClose, onCloseRequest, hasOwnList = false, chil
   );
 
   const heading = title && (
-    <AppText role="heading" variant="cardTitle" numberOfLines={3}>
-      {title}
-    </AppText>
+    <View style={styles.heading}>
+      <AppText role="heading" variant="cardTitle" numberOfLines={3} style={styles.title}>
+        {title}
+      </AppText>
+      {closeLabel && (
+        <Button
+          label={closeLabel}
+          variant="plain"
+          isCompact
+          onPress={requestClose}
+          style={styles.closeButton}
+        />
+      )}
+    </View>
   );
 
   return (
@@ -126,6 +146,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: radii.sheet,
   },
   handle: { width: 38, height: 5, backgroundColor: colors.track },
+  heading: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  closeButton: { marginVertical: -10, marginRight: -20 },
   content: { paddingHorizontal: 20, paddingTop: 4, gap: 14 },
   listContent: { flex: 1, paddingHorizontal: 20, paddingTop: 4, gap: 14 },
 }));

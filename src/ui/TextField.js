@@ -24,7 +24,14 @@ export function PlainInput({ label, isInSheet = false, style, ...inputProps }) {
   );
 }
 
-export function TextField({ label, isLabelHidden = false, error, style, ...inputProps }) {
+export function TextField({
+  label,
+  isLabelHidden = false,
+  error,
+  style,
+  inputStyle,
+  ...inputProps
+}) {
   const styles = useStyles();
   return (
     <View style={[styles.field, style]}>
@@ -33,7 +40,11 @@ export function TextField({ label, isLabelHidden = false, error, style, ...input
           {label}
         </AppText>
       )}
-      <PlainInput label={label} style={[styles.input, error && styles.invalid]} {...inputProps} />
+      <PlainInput
+        label={label}
+        style={[styles.input, inputStyle, error && styles.invalid]}
+        {...inputProps}
+      />
       <FieldError message={error} />
     </View>
   );

@@ -22,6 +22,7 @@ import { createFakeWidget } from './widget';
 export function createFakeServices({ api, clock, email }) {
   const connectivity = createFakeConnectivity();
   return {
+    appVersion: '1.0.0',
     authBrowser: createFakeAuthBrowser(api, email),
     billing: createFakeBilling(),
     clock,

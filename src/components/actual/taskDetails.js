@@ -1,8 +1,7 @@
 import { formatDay, getDueUrgency } from '../../domain/dateLabels';
+import { formatFrequency } from '../../domain/recurrenceLabels';
 import { describeTaskState } from '../../domain/stateLabels';
 import { AlarmClockIcon, LockOpenIcon, MapPinIcon, RepeatIcon } from '../../ui/icons';
-
-const FREQUENCY_LABELS = { daily: 'Daily', weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' };
 
 /** The task's own deadline says enough when it comes first. */
 function describeHiddenDeadline({ task, neededFor }, now, formats) {
@@ -23,10 +22,7 @@ export function listTaskDetails(view, now, formats) {
     { label: project.name },
     state === 'deferred' && { label: describeTaskState(view, now, formats) },
     place && state !== 'away' && { icon: MapPinIcon, label: place.name },
-    recurrence && {
-      icon: RepeatIcon,
-      label: recurrence.interval === 1 ? FREQUENCY_LABELS[recurrence.freq] : 'Repeats',
-    },
+    recurrence && { icon: RepeatIcon, label: formatFrequency(recurrence) },
     unlockCount > 0 && { icon: LockOpenIcon, label: `unlocks ${unlockCount}` },
     describeHiddenDeadline(view, now, formats),
   ].filter(Boolean);

@@ -19,7 +19,11 @@ function NameColorForm({
   const { values, errors, submitCount, setFieldValue, submitForm } = useFormik({
     initialValues,
     validationSchema: object({ name: nameSchema }),
-    onSubmit: async ({ name, color }) => onSubmit({ name: nameSchema.cast(name), color }),
+    onSubmit: async ({ name, color }) => {
+      const fields = { name: nameSchema.cast(name), color };
+      const changes = Object.entries(fields).filter(([key, value]) => value !== initialValues[key]);
+      onSubmit(fields, Object.fromEntries(changes));
+    },
   });
   const isErrorShown = submitCount > 0 || values.name.trim() !== '';
 
@@ -50,6 +54,7 @@ function NameColorForm({
 
 /**
  * The form of a project or a tag. `onSubmit` receives the valid, normalized `{ name, color }`, and
+ * then those of them that the user changed, since another device may have changed the rest. It
  * closes the sheet if it saves them. `children` stand below the button.
  */
 export function NameColorSheet({ title, onClose, children, ...formProps }) {

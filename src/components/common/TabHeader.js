@@ -7,13 +7,14 @@ import { SearchIcon } from '../../ui/icons';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SyncBanner } from './SyncBanner';
 
-/** The title, search button and sync status of the three planning tabs. */
-export function TabHeader({ title, subtitle }) {
+/** The title, search button and sync status of the three planning tabs. `children` are more buttons. */
+export function TabHeader({ title, subtitle, children }) {
   const navigation = useNavigation();
   const hasProjects = useSelector((state) => selectProjects(state).length > 0);
   return (
     <>
       <ScreenHeader title={title} subtitle={subtitle}>
+        {children}
         {hasProjects && (
           <IconButton
             icon={SearchIcon}

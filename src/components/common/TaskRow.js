@@ -69,6 +69,7 @@ function StateButton({ view, onComplete }) {
  */
 export function TaskRow({
   view,
+  title = view.task.title,
   details,
   leading,
   trailing,
@@ -101,7 +102,7 @@ export function TaskRow({
             numberOfLines={2}
             style={state === 'done' && styles.doneTitle}
           >
-            {task.title}
+            {title}
           </AppText>
           <View style={styles.details}>
             {details.map((detail, index) => (

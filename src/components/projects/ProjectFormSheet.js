@@ -17,10 +17,8 @@ export function ProjectFormSheet({ project, onClose, onCreated, onTemplatesReque
     color: project?.color ?? suggestColor(projects),
   }));
 
-  function saveProject(values) {
-    // A field that was left alone may have been changed on another device meanwhile.
-    const changes = Object.entries(values).filter(([name, value]) => value !== initialValues[name]);
-    if (dispatch(updateProject(project.id, Object.fromEntries(changes)))) onClose();
+  function saveProject(_values, changedValues) {
+    if (dispatch(updateProject(project.id, changedValues))) onClose();
   }
 
   function addProject(values) {

@@ -1,46 +1,57 @@
-import { draftDeletion, draftDependency, draftTask, draftUpdate } from '../../domain/drafts';
+import { draftDeletion, draftDependency, draftUpdate } from '../../domain/drafts';
+import { draftPlan, findPlanEnds } from '../../domain/plan';
 import { listBridgingLinks } from '../../domain/projectGraph';
 import { selectTask } from '../selectors/recordSelectors';
 import { selectProjectView } from '../selectors/viewSelectors';
-import { getWriteTimestamp, updateRecord, writeEdits } from './writeActions';
+import { getDraftContext, updateRecord, writeEdits } from './writeActions';
 
-function draftLinks(projectId, links) {
-  return (dispatch, _getState, { services }) => {
-    const timestamp = dispatch(getWriteTimestamp());
-    return links.map((link) =>
-      draftDependency(services.crypto.createId(), { projectId, ...link }, timestamp),
-    );
-  };
+function draftLinks(projectId, links, { createId, timestamp }) {
+  return links.map((link) => draftDependency(createId(), { projectId, ...link }, timestamp));
 }
 
 /**
- * Returns the new task's id, or null when nothing was written.
- * @param {object} fields At least `projectId` and `title`.
- * @param {object} [links] With both ids, the task is inserted into the link between them.
- * @param {string} [links.prerequisiteId] A task that the new task waits for.
- * @param {string} [links.dependentId] A task that waits for the new task.
+ * Adds a plan's tasks to a project, and returns their ids, or null when nothing was written.
+ * @param {import('../../domain/plan').Plan} plan
+ * @param {object} [options] With both ids, the plan is inserted into the link between them.
+ * @param {string} [options.prerequisiteId] A task that the plan's first tasks wait for.
+ * @param {string} [options.dependentId] A task that waits for the plan's last tasks.
+ * @param {object[]} [options.precedingDrafts] Written in the same transaction.
  */
-export function createTask(fields, { prerequisiteId, dependentId } = {}) {
-  return (dispatch, getState, { services }) => {
-    const projectView = selectProjectView(getState(), fields.projectId);
+export function createTasks(projectId, plan, options = {}) {
+  return (dispatch, getState) => {
+    const projectView = selectProjectView(getState(), projectId);
     if (projectView === null) return null;
 
+    const { prerequisiteId, dependentId, precedingDrafts = [] } = options;
     const { tasksById, outgoingByTaskId } = projectView.graph;
-    const taskId = services.crypto.createId();
-    const links = [];
-    if (tasksById.has(prerequisiteId)) links.push({ fromTaskId: prerequisiteId, toTaskId: taskId });
-    if (tasksById.has(dependentId)) links.push({ fromTaskId: taskId, toTaskId: dependentId });
+    const context = dispatch(getDraftContext());
+    const { taskIds, drafts: planDrafts } = draftPlan(plan, projectId, context);
+
+    const { sourceIndexes, sinkIndexes } = findPlanEnds(plan);
+    const incomingLinks = tasksById.has(prerequisiteId)
+      ? sourceIndexes.map((index) => ({ fromTaskId: prerequisiteId, toTaskId: taskIds[index] }))
+      : [];
+    const outgoingLinks = tasksById.has(dependentId)
+      ? sinkIndexes.map((index) => ({ fromTaskId: taskIds[index], toTaskId: dependentId }))
+      : [];
     const replacedDependencies = (outgoingByTaskId.get(prerequisiteId) ?? []).filter(
       ({ toTaskId }) => toTaskId === dependentId,
     );
 
     const drafts = [
-      draftTask(taskId, fields, dispatch(getWriteTimestamp())),
+      ...precedingDrafts,
+      ...planDrafts,
       ...replacedDependencies.map(({ id }) => draftDeletion('dependency', id)),
-      ...dispatch(draftLinks(fields.projectId, links)),
+      ...draftLinks(projectId, [...incomingLinks, ...outgoingLinks], context),
     ];
-    return dispatch(writeEdits(drafts)) ? taskId : null;
+    return dispatch(writeEdits(drafts)) ? taskIds : null;
   };
+}
+
+/** `createTasks` for one task. `fields` needs `projectId` and `title`. */
+export function createTask({ projectId, ...fields }, options) {
+  return (dispatch) =>
+    dispatch(createTasks(projectId, { tasks: [fields], dependencies: [] }, options))?.[0] ?? null;
 }
 
 export function updateTask(taskId, fields) {
@@ -55,7 +66,10 @@ export function deleteTask(taskId, { shouldBridge = false } = {}) {
 
     const { graph } = selectProjectView(getState(), task.projectId);
     const links = shouldBridge ? listBridgingLinks(graph, taskId) : [];
-    const drafts = [draftDeletion('task', taskId), ...dispatch(draftLinks(task.projectId, links))];
+    const drafts = [
+      draftDeletion('task', taskId),
+      ...draftLinks(task.projectId, links, dispatch(getDraftContext())),
+    ];
     const holdNotice = { kind: 'deleted', message: `Deleted ${task.title}.`, emphasis: task.title };
     return dispatch(writeEdits(drafts, { holdNotice }));
   };

@@ -19,6 +19,14 @@ export function getWriteTimestamp() {
     getNextTimestamp(selectReplica(getState()).syncState.clock, services.clock.now());
 }
 
+/** Returns what the functions that draft several records need. */
+export function getDraftContext() {
+  return (dispatch, _getState, { services }) => ({
+    createId: services.crypto.createId,
+    timestamp: dispatch(getWriteTimestamp()),
+  });
+}
+
 /** Returns whether the account may write. After the trial it opens the Paywall instead. */
 export function checkWriteAccess() {
   return (dispatch, getState, { services }) => {

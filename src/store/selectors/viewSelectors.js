@@ -1,6 +1,6 @@
 import { shallowEqual } from 'react-redux';
 
-import { buildProjectGraph } from '../../domain/projectGraph';
+import { buildProjectGraph, compareByCreation } from '../../domain/projectGraph';
 import { buildProjectView } from '../../domain/projectView';
 import { compareByUrgency } from '../../domain/taskViews';
 import { getCollection } from '../../sync/replica';
@@ -89,4 +89,12 @@ export const selectDatedViews = createSelector([selectProjectViews], (projectVie
 
 export function selectOpenTaskCount(state) {
   return selectProjectViews(state).reduce((count, { openCount }) => count + openCount, 0);
+}
+
+/** The projects, starting with the one whose newest task, or which itself, was created last. */
+export function selectProjectsByLatestTask(state) {
+  const getLatestRecord = ({ project, graph }) => graph.tasks.at(-1) ?? project;
+  return [...selectProjectViews(state)]
+    .sort((first, second) => compareByCreation(getLatestRecord(second), getLatestRecord(first)))
+    .map(({ project }) => project);
 }
