@@ -1,3 +1,4 @@
+import packageJson from '../../package.json';
 import { createCrypto } from '../../src/services/crypto';
 import { createLocale } from '../../src/services/locale';
 import { createServer } from '../../src/services/server';
@@ -12,6 +13,7 @@ import {
 import { createFakeLocation } from '../../test/fakes/location';
 import { createFakeNotifier } from '../../test/fakes/notifier';
 import { createFakeWidget } from '../../test/fakes/widget';
+import { SAMPLE_PLACES } from '../sampleData/sampleProjects';
 import {
   createBrowserConnectivity,
   createBrowserTokenStorage,
@@ -24,10 +26,12 @@ import { PreviewPlaceMap } from './PlaceMap';
 import { createBrowserPrinter } from './printer';
 
 export async function createPreviewServices({ apiUrl, now }) {
+  const clock = createFakeClock(now);
   return {
+    appVersion: packageJson.version,
     authBrowser: createPopupAuthBrowser(),
     billing: createFakeBilling(),
-    clock: createFakeClock(now),
+    clock,
     connectivity: createBrowserConnectivity(),
     crashReporter: { recordError: (error) => console.error(error), setUserId() {} },
     crypto: createCrypto(),
@@ -38,7 +42,7 @@ export async function createPreviewServices({ apiUrl, now }) {
     lifecycle: createFakeLifecycle(),
     links: createFakeLinks(),
     locale: createLocale(),
-    location: createFakeLocation(),
+    location: createFakeLocation({ clock, position: SAMPLE_PLACES[0] }),
     notifier: createFakeNotifier(),
     orientation: createFakeOrientation(),
     PlaceMap: PreviewPlaceMap,
