@@ -20,6 +20,13 @@ async function openPicker({ navigate, getEntityId, tap, getButton }) {
   await tap(getButton(/^Tags/));
 }
 
+// The tap waits until the sheet is at rest. Before that, the browser would scroll to the field.
+async function enterText({ page, tap }, fieldLabel, text) {
+  const field = page.getByRole('textbox', { name: fieldLabel });
+  await tap(field);
+  await field.fill(text);
+}
+
 export default [
   { name: 'tags-list', prepare: openTags },
   { name: 'tags-empty', account: { hasSampleData: false }, prepare: openTags },
@@ -42,7 +49,7 @@ export default [
     name: 'tags-duplicate-name',
     async prepare(phone) {
       await openTagForm(phone);
-      await phone.page.getByRole('textbox', { name: 'Name' }).fill('wéekend');
+      await enterText(phone, 'Name', 'wéekend');
     },
   },
   {
@@ -57,7 +64,7 @@ export default [
     name: 'tags-picker-create',
     async prepare(phone) {
       await openPicker(phone);
-      await phone.page.getByRole('textbox', { name: 'Find or create a tag' }).fill('Week');
+      await enterText(phone, 'Find or create a tag', 'Week');
     },
   },
 ];

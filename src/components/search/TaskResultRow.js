@@ -5,6 +5,7 @@ import { foldCharacters } from '../../domain/foldText';
 import { getDelegateName, matchesTag } from '../../domain/search';
 import { buildExcerpt, splitByMatches } from '../../domain/searchExcerpt';
 import { describeTaskState } from '../../domain/stateLabels';
+import { formatCount } from '../../domain/text';
 import { useDateContext } from '../../hooks/useDateContext';
 import { selectTagsById } from '../../store/selectors/recordSelectors';
 import { TagIcon, UserRoundIcon } from '../../ui/icons';
@@ -40,10 +41,11 @@ function listSummaryDetails(projectName, stateLabel) {
 export const TaskResultRow = memo(function TaskResultRow({ view, terms }) {
   const { now, formats } = useDateContext();
   const tagsById = useSelector(selectTagsById);
-  const summaryDetails = listSummaryDetails(
-    view.project.name,
-    describeTaskState(view, now, formats),
-  );
+  const stateLabel =
+    view.state === 'blocked'
+      ? `Waits for ${formatCount(view.blockingTasks.length, 'task')}`
+      : describeTaskState(view, now, formats);
+  const summaryDetails = listSummaryDetails(view.project.name, stateLabel);
 
   return (
     <TaskRow

@@ -34,7 +34,7 @@ export function TagList({ tags, onEdit }) {
           aria-label={`${tag.name}, ${usage}`}
           leading={<TagIconDisc color={tag.color} />}
           label={tag.name}
-          value={usage}
+          caption={usage}
           hasChevron={!isReadOnly}
           onPress={guardWrite(() => onEdit(tag))}
           style={styles.row}
@@ -60,6 +60,6 @@ export function TagList({ tags, onEdit }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56 },
+  row: { minHeight: 62 },
   footer: { paddingTop: 14, paddingHorizontal: 8 },
 });
