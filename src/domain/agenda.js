@@ -17,7 +17,7 @@ import { listOccurrencesAfter } from './schedule';
 
 /**
  * A task on its due date, or with `isOccurrence` on a later date of its rule.
- * @typedef {{ key: string, view: TaskView, dueAt: string, isOccurrence: boolean }} AgendaEntry
+ * @typedef {{ view: TaskView, dueAt: string, isOccurrence: boolean }} AgendaEntry
  */
 
 /**
@@ -43,26 +43,40 @@ export function createAgendaRange(today, day = today, pageCount = 1) {
   };
 }
 
-/** An overdue task stands for today's occurrence as well, so its later ones begin tomorrow. */
-function getOccurrenceStart(dueAt, { today, firstDay }) {
-  const isOverdue = Date.parse(dueAt) < today;
-  return isOverdue && firstDay === today ? addDays(today, 1).getTime() : firstDay;
+/** Equal for tasks whose occurrences from `firstDueAt` on are equal. */
+function getSeriesKey(firstDueAt, { freq, interval, byWeekday, until, anchor }) {
+  const phase = freq === 'daily' ? anchor.split('T')[1] : anchor;
+  return `${firstDueAt} ${freq} ${interval} ${byWeekday} ${until} ${phase}`;
 }
 
 /**
+ * Returns a function that lists a recurring task's occurrences within `range`. Daily tasks at the
+ * same time of day share one evaluation of their rule.
  * @param {AgendaRange} range
- * @returns {AgendaEntry[]} The occurrences of a recurring task that follow its due date.
+ * @returns {(view: TaskView) => AgendaEntry[]}
  */
-export function listOccurrenceEntries(view, range) {
-  const { task } = view;
-  const endAt = new Date(range.occurrenceEnd - 1).toISOString();
-  return listOccurrencesAfter(task, getOccurrenceStart(task.dueAt, range) - 1, { endAt }).map(
-    (dueAt) => ({ key: `${task.id}@${dueAt}`, view, dueAt, isOccurrence: true }),
-  );
+export function createOccurrenceLister({ today, firstDay, occurrenceEnd }) {
+  const endAt = new Date(occurrenceEnd - 1).toISOString();
+  // An overdue task stands for today's occurrence as well, so its later ones begin tomorrow.
+  const overdueStart = Math.max(firstDay, addDays(today, 1).getTime());
+  const dueAtsBySeriesKey = new Map();
+
+  return function listOccurrenceEntries(view) {
+    const { task } = view;
+    const start = (Date.parse(task.dueAt) < today ? overdueStart : firstDay) - 1;
+    const [firstDueAt] = listOccurrencesAfter(task, start, { endAt, limit: 1 });
+    if (firstDueAt === undefined) return [];
+
+    const seriesKey = getSeriesKey(firstDueAt, task.recurrence);
+    if (!dueAtsBySeriesKey.has(seriesKey)) {
+      dueAtsBySeriesKey.set(seriesKey, listOccurrencesAfter(task, start, { endAt }));
+    }
+    return dueAtsBySeriesKey.get(seriesKey).map((dueAt) => ({ view, dueAt, isOccurrence: true }));
+  };
 }
 
 function createDueEntry(view) {
-  return { key: view.task.id, view, dueAt: view.task.dueAt, isOccurrence: false };
+  return { view, dueAt: view.task.dueAt, isOccurrence: false };
 }
 
 // Many entries share an instant, so only the distinct instants are sorted and converted to days.
@@ -90,15 +104,19 @@ function groupByDay(entries) {
 /**
  * @param {TaskView[]} datedViews Open tasks that have a due date, earliest first.
  * @param {AgendaRange} range
- * @param {typeof listOccurrenceEntries} [getOccurrenceEntries] Lets the caller cache per task.
+ * @param {(view: TaskView) => AgendaEntry[]} [listOccurrenceEntries] Lets the caller cache per task.
  * @returns {Agenda}
  */
-export function buildAgenda(datedViews, range, getOccurrenceEntries = listOccurrenceEntries) {
+export function buildAgenda(
+  datedViews,
+  range,
+  listOccurrenceEntries = createOccurrenceLister(range),
+) {
   const firstAt = new Date(range.firstDay).toISOString();
   const earlierViews = datedViews.filter(({ task }) => task.dueAt < firstAt);
   const recurringViews = datedViews.filter(({ task }) => task.recurrence !== null);
   const dueEntries = datedViews.slice(earlierViews.length).map(createDueEntry);
-  const occurrenceEntries = recurringViews.flatMap((view) => getOccurrenceEntries(view, range));
+  const occurrenceEntries = recurringViews.flatMap((view) => listOccurrenceEntries(view));
 
   return {
     overdueEntries: range.firstDay === range.today ? earlierViews.map(createDueEntry) : [],

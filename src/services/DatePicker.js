@@ -70,6 +70,6 @@ function DialogPicker({ mode, label, value, valueLabel, minimumDate, uses24HourC
 export const DatePicker = Platform.select({ ios: InlinePicker, android: DialogPicker });
 
 const styles = StyleSheet.create({
-  picker: { alignSelf: 'center' },
+  picker: { alignSelf: 'center', maxWidth: '100%' },
   row: { paddingHorizontal: 0 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes } from '../../ui/theme';
 import { AgendaItemRow } from './AgendaItemRow';
+import { getAgendaItemKey } from './agendaItems';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 60, minimumViewTime: 50 };
 
@@ -36,7 +37,7 @@ export function AgendaList({ items, pick, pickedDay, onScrollToDay, onShowMoreOc
       <FlashList
         ref={listRef}
         data={items}
-        keyExtractor={({ key }) => key}
+        keyExtractor={getAgendaItemKey}
         getItemType={({ type }) => type}
         renderItem={({ item }) => (
           <AgendaItemRow item={item} onShowMoreOccurrences={onShowMoreOccurrences} />

@@ -2,14 +2,12 @@
  * A row of the list. `day` is the day that the week strip selects while the row is at the top.
  * @typedef {object} AgendaItem
  * @property {'overdueLabel'|'dayLabel'|'entry'|'freeDay'|'moreOccurrences'} type
- * @property {string} key
  * @property {number} day
  */
 
 function listEntryItems(entries, day) {
   return entries.map((entry, index) => ({
     type: 'entry',
-    key: entry.key,
     day,
     entry,
     isFirst: index === 0,
@@ -18,8 +16,8 @@ function listEntryItems(entries, day) {
 }
 
 function listDayItems({ day, entries }) {
-  const label = { type: 'dayLabel', key: `label-${day}`, day };
-  if (entries.length === 0) return [label, { type: 'freeDay', key: `free-${day}`, day }];
+  const label = { type: 'dayLabel', day };
+  if (entries.length === 0) return [label, { type: 'freeDay', day }];
   return [label].concat(listEntryItems(entries, day));
 }
 
@@ -38,10 +36,15 @@ export function listAgendaItems({ overdueEntries, days, hasLaterOccurrences }, r
   const { today, occurrenceEnd } = range;
   const listedDays = includeDay(days, pickedDay);
   return [].concat(
-    overdueEntries.length > 0 ? { type: 'overdueLabel', key: 'overdue', day: today } : [],
+    overdueEntries.length > 0 ? { type: 'overdueLabel', day: today } : [],
     listEntryItems(overdueEntries, today),
     listedDays.filter(({ day }) => day < occurrenceEnd).flatMap(listDayItems),
-    hasLaterOccurrences ? { type: 'moreOccurrences', key: 'more', day: occurrenceEnd } : [],
+    hasLaterOccurrences ? { type: 'moreOccurrences', day: occurrenceEnd } : [],
     listedDays.filter(({ day }) => day >= occurrenceEnd).flatMap(listDayItems),
   );
+}
+
+/** @param {AgendaItem} item */
+export function getAgendaItemKey({ type, day, entry }) {
+  return type === 'entry' ? `${entry.view.task.id} ${entry.dueAt}` : `${type} ${day}`;
 }

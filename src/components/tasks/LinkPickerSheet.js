@@ -14,16 +14,16 @@ import { PlusIcon, UnlinkIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
-import { TaskStateIcon } from '../common/TaskStateIcon';
+import { RowStateIcon } from './RowStateIcon';
 
 const TEXTS = {
   prerequisite: {
     title: 'What must be done first?',
-    cycleReason: 'It comes after this task, so this link would create a loop.',
+    cycleReason: 'It comes later, so a link would create a loop.',
   },
   dependent: {
     title: 'What does this task unlock?',
-    cycleReason: 'It comes before this task, so this link would create a loop.',
+    cycleReason: 'It comes first, so a link would create a loop.',
   },
 };
 
@@ -45,7 +45,7 @@ function CandidateRow({ candidate: { view, closesCycle }, cycleReason, onSelect 
   }
   return (
     <ListRow
-      leading={<TaskStateIcon state={state} size={19} />}
+      leading={<RowStateIcon state={state} />}
       label={task.title}
       value={state === 'done' ? 'Done' : undefined}
       onPress={() => onSelect(task.id)}
@@ -109,7 +109,7 @@ function CandidateList({ projectView, taskId, relation, onClose }) {
             onSelect={linkTask}
           />
         )}
-        ListHeaderComponent={
+        ListFooterComponent={
           canCreate && (
             <ListRow
               icon={PlusIcon}

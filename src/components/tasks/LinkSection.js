@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { describeTaskState } from '../../domain/stateLabels';
 import { listTaskLinks } from '../../domain/taskLinks';
 import { formatNumber, summarizeTitles } from '../../domain/text';
+import { useDateContext } from '../../hooks/useDateContext';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { deleteDependency } from '../../store/actions/dependencyActions';
 import { selectProjectView } from '../../store/selectors/viewSelectors';
@@ -15,8 +17,8 @@ import { ChevronDownIcon, PlusIcon, TriangleAlertIcon, XIcon } from '../../ui/ic
 import { ListRow } from '../../ui/ListRow';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { DueChip } from '../common/DueChip';
-import { TaskStateIcon } from '../common/TaskStateIcon';
 import { LinkPickerSheet } from './LinkPickerSheet';
+import { RowStateIcon } from './RowStateIcon';
 
 // The rows are not virtualized, and a task can have thousands of links.
 const PAGE_SIZE = 20;
@@ -43,6 +45,7 @@ function LinkRow({ link: { dependencyId, view, isSatisfied }, relation }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { isReadOnly, guardWrite } = useWriteGuard();
+  const { now, formats } = useDateContext();
   const { task, state } = view;
   const isDone = state === 'done';
   const isOccurrenceDone = relation === 'prerequisite' && isSatisfied && !isDone;
@@ -50,12 +53,9 @@ function LinkRow({ link: { dependencyId, view, isSatisfied }, relation }) {
   return (
     <View style={styles.link}>
       <ListRow
-        leading={
-          <View style={styles.stateIcon}>
-            <TaskStateIcon state={isOccurrenceDone ? 'done' : state} size={19} />
-          </View>
-        }
+        leading={<RowStateIcon state={isOccurrenceDone ? 'done' : state} />}
         label={task.title}
+        aria-valuetext={describeTaskState(view, now, formats)}
         caption={isOccurrenceDone ? 'Done for this time' : undefined}
         color={isDone ? 'textMuted' : undefined}
         labelStyle={isDone && styles.doneTitle}
@@ -133,6 +133,5 @@ const styles = StyleSheet.create({
   warning: { marginBottom: 8 },
   link: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
   linkBody: { flex: 1, paddingRight: 0 },
-  stateIcon: { width: 21, alignItems: 'center' },
   doneTitle: { textDecorationLine: 'line-through' },
 });

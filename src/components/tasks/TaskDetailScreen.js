@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { useDeleteTask } from '../../hooks/useDeleteTask';
@@ -19,6 +19,11 @@ export function TaskDetailScreen({ navigation, route }) {
   const { isReadOnly } = useWriteGuard();
   const [isDeleting, setIsDeleting] = useState(false);
 
+  // Closing waits until the editor has unmounted, so that its fields do not ask about their text.
+  useEffect(() => {
+    if (isDeleting && view === null) navigation.goBack();
+  }, [isDeleting, navigation, view]);
+
   // A second tap during the closing transition must not close the screen below.
   function closeScreen() {
     if (navigation.isFocused()) navigation.goBack();
@@ -29,10 +34,9 @@ export function TaskDetailScreen({ navigation, route }) {
     navigation.navigate('Project', params, { pop: true });
   }
 
-  async function deleteAndClose() {
+  async function deleteTask() {
     setIsDeleting(true);
-    if (await requestTaskDeletion(view.task)) closeScreen();
-    else setIsDeleting(false);
+    if (!(await requestTaskDeletion(view.task))) setIsDeleting(false);
   }
 
   if (view === null) {
@@ -53,7 +57,7 @@ export function TaskDetailScreen({ navigation, route }) {
           label="Delete task"
           color="danger"
           isLocked={isReadOnly}
-          onPress={deleteAndClose}
+          onPress={deleteTask}
         />
       </StackHeader>
       {isReadOnly && <SyncBanner />}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { findValidationError } from '../../domain/validation';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
@@ -9,15 +10,6 @@ import { updateTask } from '../../store/actions/taskActions';
 
 const SAVE_DELAY = 600;
 const SAVE_FAILURE_MESSAGE = 'This could not be saved yet.';
-
-function findValidationMessage(schema, text) {
-  try {
-    schema.validateSync(text);
-    return null;
-  } catch (error) {
-    return error.message;
-  }
-}
 
 /**
  * Binds an input to the text field `name` of `task`. The input shows the stored value until the
@@ -36,7 +28,7 @@ export function useAutosavedField({ task, name, schema, emptyValue = '' }) {
   /** @type {[{ text: string, status: 'pending'|'saved'|'failed' }|null, Function]} */
   const [draft, setDraft] = useState(null);
   const isUnsaved = draft !== null && draft.status !== 'saved';
-  const validationMessage = isUnsaved ? findValidationMessage(schema, draft.text) : null;
+  const validationMessage = isUnsaved ? findValidationError(schema, draft.text) : null;
   const errorMessage = draft?.status === 'failed' ? SAVE_FAILURE_MESSAGE : validationMessage;
 
   /** Returns whether everything that was typed is stored. */

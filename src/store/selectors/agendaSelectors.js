@@ -1,13 +1,15 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import { buildAgenda, listOccurrenceEntries } from '../../domain/agenda';
+import { buildAgenda, createOccurrenceLister } from '../../domain/agenda';
 import { selectNow } from '../slices/environmentSlice';
 import { createSelector } from './createSelector';
 import { selectDatedViews } from './viewSelectors';
 
 // Unchanged task views keep their identity, so an edit evaluates only the edited task's rule.
-const getOccurrenceEntries = weakMapMemoize(listOccurrenceEntries);
+const getOccurrenceLister = weakMapMemoize((range) =>
+  weakMapMemoize(createOccurrenceLister(range)),
+);
 
 /** The instant of the last local midnight. */
 export const selectToday = createSelector([selectNow], (now) => startOfDay(now).getTime());
@@ -19,5 +21,5 @@ export const selectToday = createSelector([selectNow], (now) => startOfDay(now).
  */
 export const selectAgenda = createSelector(
   [selectDatedViews, (_state, range) => range],
-  (datedViews, range) => buildAgenda(datedViews, range, getOccurrenceEntries),
+  (datedViews, range) => buildAgenda(datedViews, range, getOccurrenceLister(range)),
 );
