@@ -83,6 +83,7 @@ func createApp(ctx context.Context, cfg config.Config) (*app.App, error) {
 		Logger:       slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: cfg.LogLevel})),
 		Clock:        clock,
 		MailSender:   inbox,
+		Stores:       newStandInStores(),
 		PasswordCost: bcrypt.MinCost,
 	})
 	if err != nil {

@@ -29,7 +29,7 @@ func TestRunChangesNothingWhenAMigrationFails(t *testing.T) {
 	assert.False(t, db.Migrator().HasTable("users"))
 }
 
-func TestEveryTableOfUserDataCascadesFromUsers(t *testing.T) {
+func TestDeletingAUserReachesEveryTableOfUserData(t *testing.T) {
 	var actual []string
 	require.NoError(t, testenv.OpenDatabase(t).Raw(`
 		SELECT relname FROM pg_class

@@ -17,6 +17,7 @@ import (
 	"thenly/server/internal/clock"
 	"thenly/server/internal/config"
 	"thenly/server/internal/mail"
+	"thenly/server/internal/purchase"
 )
 
 const passwordCost = 12
@@ -42,10 +43,15 @@ func runServer() error {
 	environment := env.ToMap(os.Environ())
 	cfg, configErr := config.Load(environment)
 	smtpConfig, smtpConfigErr := config.Parse[config.SMTP](environment)
-	if err := errors.Join(configErr, smtpConfigErr); err != nil {
+	storeConfig, storeConfigErr := config.Parse[purchase.Config](environment)
+	if err := errors.Join(configErr, smtpConfigErr, storeConfigErr); err != nil {
 		return err
 	}
 	mailSender, err := mail.NewSMTPSender(smtpConfig)
+	if err != nil {
+		return err
+	}
+	stores, err := purchase.NewStores(storeConfig)
 	if err != nil {
 		return err
 	}
@@ -57,6 +63,7 @@ func runServer() error {
 		Logger:       logger,
 		Clock:        clock.System{},
 		MailSender:   mailSender,
+		Stores:       stores,
 		PasswordCost: passwordCost,
 	})
 	if err != nil {

@@ -19,6 +19,7 @@ import (
 	"thenly/server/internal/jobs"
 	"thenly/server/internal/mail"
 	"thenly/server/internal/pages"
+	"thenly/server/internal/purchase"
 	"thenly/server/internal/ratelimit"
 	"thenly/server/migrations"
 )
@@ -29,6 +30,8 @@ type Dependencies struct {
 	Clock  clock.Clock
 	// MailSender delivers the queued mail.
 	MailSender mail.Sender
+	// Stores verify purchases.
+	Stores purchase.Stores
 	// PasswordCost is the bcrypt cost of new password hashes.
 	PasswordCost int
 }
@@ -84,7 +87,7 @@ func (a *App) wireServices() error {
 	if err := a.wireAccounts(publisher); err != nil {
 		return err
 	}
-	purchaseHandler, err := a.wirePurchases()
+	purchaseHandler, err := a.wirePurchases(publisher)
 	if err != nil {
 		return err
 	}

@@ -3,13 +3,12 @@ package app
 import (
 	"context"
 
-	"thenly/server/internal/auth"
 	"thenly/server/internal/datasync"
 	"thenly/server/internal/httpapi"
 	"thenly/server/internal/pubsub"
 )
 
-func (a *App) wireSync() (*httpapi.SyncHandler, auth.SessionEndPublisher, error) {
+func (a *App) wireSync() (*httpapi.SyncHandler, *pubsub.Broker, error) {
 	broker := pubsub.NewBroker(a.Redis, a.Config.RedisPrefix, a.Logger)
 	service, err := datasync.NewService(a.DB, a.Clock, broker)
 	if err != nil {
