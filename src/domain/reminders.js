@@ -113,13 +113,9 @@ export function createReminderPlanner(options) {
   };
 }
 
+/** Compares two reminders with one id. The body names the reason that decides `canComplete`. */
 export function areRemindersEqual(first, second) {
-  return (
-    first.dueAt === second.dueAt &&
-    first.title === second.title &&
-    first.body === second.body &&
-    first.canComplete === second.canComplete
-  );
+  return first.dueAt === second.dueAt && first.title === second.title && first.body === second.body;
 }
 
 /** @returns {Record<string, string[]>} */

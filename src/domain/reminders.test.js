@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { describeLeadTime } from './reminderLabels';
 import { createReminderPlanner, MAX_REMINDER_COUNT, planReminders } from './reminders';

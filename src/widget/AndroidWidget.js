@@ -76,9 +76,9 @@ function Header({ title, trailing }) {
   );
 }
 
-function Message({ message, palette }) {
+function Message({ message, palette, ...alignment }) {
   return (
-    <FlexWidget style={{ flex: 1, justifyContent: 'flex-end' }}>
+    <FlexWidget style={{ flex: 1, width: 'match_parent', ...alignment }}>
       <Label
         text={message.title}
         maxLines={2}
@@ -140,7 +140,7 @@ function FirstTask({ content, palette, bodyHeight, fontScale }) {
           {row.chip && <Chip chip={row.chip} palette={palette} />}
         </FlexWidget>
       ) : (
-        <Message message={message} palette={palette} />
+        <Message message={message} palette={palette} justifyContent="flex-end" />
       )}
       {staleLabel && <Caption text={staleLabel} palette={palette} />}
     </Surface>
@@ -160,7 +160,7 @@ function TaskList({ content, palette, bodyHeight, fontScale }) {
         trailing={staleLabel ? <Caption text={staleLabel} palette={palette} /> : count}
       />
       {message ? (
-        <Message message={message} palette={palette} />
+        <Message message={message} palette={palette} justifyContent="center" alignItems="center" />
       ) : (
         <FlexWidget style={{ width: 'match_parent', marginTop: 4 }}>
           {rows.slice(0, rowCount).map((row) => (

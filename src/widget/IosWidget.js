@@ -120,9 +120,9 @@ export function IosWidget({ content, palettes }, environment) {
     return <Label text={content.countLabel} size={size} weight="bold" color={palette.primary} />;
   }
 
-  function Message() {
+  function Message({ alignment }) {
     return (
-      <VStack alignment="leading" spacing={2}>
+      <VStack alignment={alignment} spacing={2}>
         <Label
           text={content.message.title}
           size={15}
@@ -165,7 +165,7 @@ export function IosWidget({ content, palettes }, environment) {
           {content.countLabel && <Count size={22} />}
         </HStack>
         <Spacer minLength={0} />
-        {row ? <Title text={row.title} /> : <Message />}
+        {row ? <Title text={row.title} /> : <Message alignment="leading" />}
         {row && row.chip && <Chip chip={row.chip} />}
         {content.staleLabel && <Caption text={content.staleLabel} />}
       </VStack>
@@ -173,7 +173,7 @@ export function IosWidget({ content, palettes }, environment) {
   }
 
   return (
-    <VStack alignment="leading" spacing={0} modifiers={rootModifiers}>
+    <VStack spacing={0} modifiers={rootModifiers}>
       <HStack spacing={8} modifiers={[padding({ bottom: metrics.chipInset })]}>
         <Logo />
         <Label text={content.heading} size={metrics.title + 1} weight="bold" color={palette.text} />
@@ -185,7 +185,8 @@ export function IosWidget({ content, palettes }, environment) {
         <Row key={row.url} row={row} />
       ))}
       <Spacer minLength={0} />
-      {content.message && <Message />}
+      {content.message && <Message alignment="center" />}
+      {content.message && <Spacer minLength={0} />}
     </VStack>
   );
 }

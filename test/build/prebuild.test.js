@@ -88,6 +88,12 @@ describe('the Android project', () => {
     expect(readManifest()).toContain('android.appwidget.provider');
   });
 
+  it('redraws the widget every 30 minutes', () => {
+    expect(readProjectFile(`${ANDROID_MAIN}/res/xml/widgetprovider_actualtasks.xml`)).toContain(
+      'android:updatePeriodMillis="1800000"',
+    );
+  });
+
   it('applies the Crashlytics Gradle plugin', () => {
     expect(readProjectFile('android/app/build.gradle')).toContain('firebase.crashlytics');
   });
@@ -114,6 +120,12 @@ describe('the iOS project', () => {
 
   it('has the widget extension', () => {
     expect(existsSync(path.join(projectDirectory, 'ios/ExpoWidgetsTarget'))).toBe(true);
+  });
+
+  it('offers the widget in three sizes, without the default margins', () => {
+    expect(readProjectFile('ios/ExpoWidgetsTarget/ActualTasks.swift')).toMatch(
+      /\[\.systemSmall, \.systemMedium, \.systemLarge\]\)\s+\.contentMarginsDisabled/,
+    );
   });
 
   it('links Firebase statically, from CocoaPods', () => {
