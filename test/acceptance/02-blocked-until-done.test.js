@@ -38,6 +38,7 @@ test('with the link A → B, Actual Tasks shows only A', async () => {
 
 test('marking A done makes B appear in Actual Tasks', async () => {
   await pressButton('Back');
+  expect(queryActualRow('B')).toBeNull();
 
   await pressButton('Complete A');
 

@@ -82,7 +82,7 @@ function createPinchGesture({ viewport, minScale }) {
     });
 }
 
-/** Links the node on which the finger has rested. On empty canvas it pans. */
+/** Links the node on which the finger has rested. It pans once `handleLinkStart` clears `linkEnd`. */
 function createLinkGesture(canvas, { handleLinkStart, handleLinkEnd }) {
   const { viewport } = canvas;
   const { pointer, linkEnd } = canvas.drag;
@@ -90,7 +90,11 @@ function createLinkGesture(canvas, { handleLinkStart, handleLinkEnd }) {
     .withTestId('canvas-link')
     .maxPointers(1)
     .activateAfterLongPress(LONG_PRESS_DURATION)
-    .onStart((event) => scheduleOnRN(handleLinkStart, readTouch(viewport, event)))
+    .onStart((event) => {
+      const touch = readTouch(viewport, event);
+      linkEnd.set(touch);
+      scheduleOnRN(handleLinkStart, touch);
+    })
     .onChange((event) => {
       const hasMoved = Math.hypot(event.translationX, event.translationY) > LINK_MIN_DISTANCE;
       if (pointer.get() === null && !hasMoved) return;
@@ -98,7 +102,9 @@ function createLinkGesture(canvas, { handleLinkStart, handleLinkEnd }) {
       else pointer.set({ x: event.x, y: event.y });
     })
     .onEnd((event, isReleased) => {
+      if (isReleased && linkEnd.get() === null) releasePan(canvas, event);
       pointer.set(null);
+      linkEnd.set(null);
       scheduleOnRN(handleLinkEnd, readTouch(viewport, event), isReleased);
     });
 }

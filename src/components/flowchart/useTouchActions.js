@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 
+import { MIN_DETAIL_SCALE } from '../../domain/canvas/culling';
 import { findLinkConflict } from '../../domain/canvas/emphasis';
 import { findTapTarget, findTouchedNode } from '../../domain/canvas/hitTest';
 import { toTaskPosition } from '../../domain/canvas/scene';
@@ -68,12 +69,10 @@ export function useTouchActions({ graph, scene, drag, interaction, setInteractio
   }
 
   function handleLinkStart(touch) {
-    const taskId = findTouchedTaskId(touch);
-    if (taskId === null) return;
-    guardWrite(() => {
-      drag.linkEnd.set(touch);
-      updateLink(taskId, taskId);
-    })();
+    // Among nodes too small to read, a resting finger is more likely the start of a pan.
+    const taskId = touch.scale < MIN_DETAIL_SCALE ? null : findTouchedTaskId(touch);
+    if (taskId !== null) guardWrite(updateLink)(taskId, taskId);
+    if (linkRef.current === null) drag.linkEnd.set(null);
   }
 
   function handleLinkMove(touch) {
@@ -87,7 +86,6 @@ export function useTouchActions({ graph, scene, drag, interaction, setInteractio
     const { taskId } = linkRef.current;
     const targetId = findTouchedTaskId(touch);
     linkRef.current = null;
-    drag.linkEnd.set(null);
     setInteraction(IDLE);
 
     if (!isReleased) return;

@@ -20,8 +20,8 @@ const MAX_SCALE_RATIO = 1.25;
 /** From this scale on, the size of the screen bounds the number of nodes. */
 const FULL_DETAIL_SCALE = 0.6;
 /** Below this scale, text is too small to draw. */
-const MIN_DETAIL_SCALE = 0.24;
-export const MAX_DETAILED_NODE_COUNT = 120;
+export const MIN_DETAIL_SCALE = 0.24;
+const MAX_DETAILED_NODE_COUNT = 120;
 
 /** @returns {Region} */
 export function getRegion(viewport, size) {
