@@ -2,7 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 export async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  // The handler's promise is not awaited, because it may wait for the answer to a dialog.
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 export async function openTab(name) {
