@@ -6,24 +6,24 @@ import { sizes } from './theme';
 import { Touchable } from './Touchable';
 import { useColors } from './useTheme';
 
-export function ColorPicker({ value, onChange, isLocked }) {
+export function ColorPicker({ value: selectedValue, onChange, isLocked }) {
   const colors = useColors();
   return (
     <View role="radiogroup" aria-label="Colour" style={styles.row}>
-      {PALETTE.map((color) => {
-        const isSelected = color.value === value;
+      {PALETTE.map(({ name, value }) => {
+        const isSelected = value === selectedValue;
         return (
           <Touchable
-            key={color.value}
+            key={value}
             role="radio"
-            aria-label={color.name}
+            aria-label={name}
             aria-checked={isSelected}
             isLocked={isLocked}
-            onPress={() => onChange(color.value)}
+            onPress={() => onChange(value)}
             style={styles.option}
           >
             <View style={[styles.ring, isSelected && { borderColor: colors.primary }]}>
-              <View style={[styles.swatch, { backgroundColor: color.value }]}>
+              <View style={[styles.swatch, { backgroundColor: value }]}>
                 {isSelected && <CheckIcon size={16} strokeWidth={3} color={colors.onTaskColor} />}
               </View>
             </View>

@@ -38,7 +38,7 @@ export function createFakeServices({ api, clock, email }) {
     lifecycle: createFakeLifecycle(),
     links: createFakeLinks(),
     locale: { getDateFormats: () => ({ uses24HourClock: true, isMonthFirst: false }) },
-    location: createFakeLocation(),
+    location: createFakeLocation({ clock }),
     notifier: createFakeNotifier(),
     orientation: createFakeOrientation(),
     printer: createFakePrinter(),

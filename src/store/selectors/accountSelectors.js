@@ -1,10 +1,16 @@
 import { getEntitlement } from '../../domain/entitlement';
 import { estimateServerTime } from '../../sync/serverClock';
-import { selectIsOnline, selectNow } from '../slices/environmentSlice';
+import { selectIsForeground, selectIsOnline, selectNow } from '../slices/environmentSlice';
 import { selectFirstHeldEditId } from '../slices/noticeSlice';
 import { selectReplica } from '../slices/replicaSlice';
+import { selectAccountId } from '../slices/sessionSlice';
 import { selectHasSyncFailed, selectIsPushRefused } from '../slices/syncSlice';
 import { selectUser } from './recordSelectors';
+
+/** True while a signed-in user has the app in the foreground. */
+export function selectIsInUse(state) {
+  return selectAccountId(state) !== null && selectIsForeground(state);
+}
 
 export function selectServerTime(state, deviceTime = selectNow(state)) {
   return estimateServerTime(selectReplica(state).syncState.clock, deviceTime);

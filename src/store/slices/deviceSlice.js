@@ -7,6 +7,9 @@ export const deviceSlice = createSlice({
     accountId: null,
     signInAttempt: null,
     insidePlaceIds: [],
+    /** @type {import('../../domain/places').Geofence[]} As last registered with the system. */
+    geofences: [],
+    hasOfferedBackgroundLocation: false,
     /** @type {Record<string, string[]>} By task id. */
     scheduledNotificationIds: {},
     /** @type {{ taskId: string, dueAt: string, at: number }[]} */
