@@ -18,7 +18,7 @@ test('15 days after the trial started, "+" opens the Paywall', async () => {
   await renderAppAfterTrial();
   await openTab('Projects');
 
-  await pressButton('New project');
+  await pressButton('Add a project');
 
   expect(await screen.findByText(/You can still view, print and export/)).toBeOnTheScreen();
 });

@@ -32,7 +32,7 @@ export default [
     name: 'settings-sign-out-unsynced',
     async prepare(phone) {
       await phone.setOffline(true);
-      await phone.tap(phone.page.getByRole('checkbox').first());
+      await phone.tap(phone.getButton('Complete Renew passport'));
       await tapRow(phone, 'Sign out');
       await phone.getByText(/Signing out now/).waitFor();
     },
@@ -41,6 +41,14 @@ export default [
     name: 'settings-delete-account',
     account: { purchased: true },
     prepare: (phone) => tapRow(phone, 'Delete account'),
+  },
+  {
+    name: 'settings-delete-account-final',
+    async prepare(phone) {
+      await tapRow(phone, 'Delete account');
+      await phone.tap(phone.getButton('Continue'));
+      await phone.getByText('This cannot be undone').waitFor();
+    },
   },
   {
     name: 'settings-delete-account-offline',

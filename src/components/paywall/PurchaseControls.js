@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -29,9 +30,7 @@ export function PurchaseControls() {
   const { price, isStoreUnavailable, reloadPrice } = usePrice();
   const banner = getBanner({ isOnline, isStoreUnavailable, activity, outcome });
 
-  useEffect(() => {
-    dispatch(outcomeDismissed());
-  }, [dispatch]);
+  useFocusEffect(useCallback(() => () => dispatch(outcomeDismissed()), [dispatch]));
 
   useEffect(() => {
     if (banner) AccessibilityInfo.announceForAccessibility(banner.message);

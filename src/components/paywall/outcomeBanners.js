@@ -11,7 +11,7 @@ export const OUTCOME_BANNERS = {
   unverified: {
     icon: HourglassIcon,
     tone: 'warning',
-    message: 'Your purchase is safe, but we could not confirm it yet. Thenly will keep trying.',
+    message: 'Your purchase is safe, but we could not confirm it yet. Try again in a moment.',
   },
   failed: {
     icon: CircleAlertIcon,

@@ -14,12 +14,21 @@ import { TrashIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/ListRow';
 import { useColors } from '../../ui/useTheme';
 
+// The first sheet's button opens under the finger, so a double tap alone must not delete.
+const FINAL_DIALOG = {
+  title: 'This cannot be undone',
+  message: 'To keep a copy of your plans, go back and export your data first.',
+  confirmLabel: 'Delete permanently',
+  cancelLabel: 'Keep my account',
+  isDestructive: true,
+};
+
 function createDeletionDialog({ email, purchased }) {
   const purchaseNote = purchased ? '\n\nYou can restore your purchase in a new account.' : '';
   return {
     title: 'Delete your account?',
-    message: `This deletes ${email} with all of its projects, tasks, tags and places. It cannot be undone.${purchaseNote}`,
-    confirmLabel: 'Delete account and all plans',
+    message: `This deletes ${email} with all of its projects, tasks, tags and places, on every device.${purchaseNote}`,
+    confirmLabel: 'Continue',
     isDestructive: true,
   };
 }
@@ -39,6 +48,7 @@ export function DeleteAccountRow() {
       return;
     }
     if (!(await requestConfirmation(createDeletionDialog(user)))) return;
+    if (!(await requestConfirmation(FINAL_DIALOG))) return;
 
     setIsDeleting(true);
     try {

@@ -6,7 +6,11 @@ import { formatCount } from '../../domain/text';
 import { restorePurchase } from '../../store/actions/purchaseActions';
 import { selectEntitlement } from '../../store/selectors/accountSelectors';
 import { noticeShown } from '../../store/slices/noticeSlice';
-import { selectPurchaseActivity, selectUnsettledOutcome } from '../../store/slices/purchaseSlice';
+import {
+  outcomeDismissed,
+  selectPurchaseActivity,
+  selectUnsettledOutcome,
+} from '../../store/slices/purchaseSlice';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -46,6 +50,7 @@ function TrialCard() {
 
   async function handleRestore() {
     const outcome = await dispatch(restorePurchase());
+    dispatch(outcomeDismissed());
     if (outcome === 'purchased') {
       dispatch(noticeShown({ kind: 'success', message: 'Purchase restored' }));
     } else if (outcome !== null && outcome !== 'cancelled') {

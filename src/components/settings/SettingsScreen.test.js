@@ -5,7 +5,7 @@ import { createBackend, createDevice, START_TIME, TEST_EMAIL } from '../../../te
 import { openTab, pressButton } from '../../../test/helpers/interactions';
 import { createPlan } from '../../../test/helpers/plan';
 import { renderApp } from '../../../test/helpers/renderApp';
-import { draftDelete } from '../../domain/drafts';
+import { draftDeletion } from '../../domain/drafts';
 import { writeEdits } from '../../store/actions/writeActions';
 import { selectQueuedEditCount } from '../../store/selectors/accountSelectors';
 import { selectAccountId } from '../../store/slices/sessionSlice';
@@ -64,7 +64,7 @@ describe('signing out', () => {
     await act(async () => {
       const { projectId } = createPlan(device);
       const holdNotice = { kind: 'deleted', message: 'Project deleted' };
-      device.dispatch(writeEdits([draftDelete('project', projectId)], { holdNotice }));
+      device.dispatch(writeEdits([draftDeletion('project', projectId)], { holdNotice }));
     });
 
     await pressButton('Sign out');
@@ -102,12 +102,17 @@ describe('signing out', () => {
 });
 
 describe('deleting the account', () => {
-  test('removes it from the server after a confirmation', async () => {
+  async function openFinalConfirmation() {
+    await pressButton('Delete account');
+    await pressButton('Continue');
+  }
+
+  test('removes it from the server after two confirmations', async () => {
     const { device } = await renderSettings();
     const accountId = device.select(selectAccountId);
-    await pressButton('Delete account');
+    await openFinalConfirmation();
 
-    await pressButton('Delete account and all plans');
+    await pressButton('Delete permanently');
 
     expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
     expect(device.backend.api.createSession(TEST_EMAIL).user.id).not.toBe(accountId);
@@ -115,9 +120,9 @@ describe('deleting the account', () => {
 
   test('sends nothing when it is cancelled', async () => {
     const { device } = await renderSettings();
-    await pressButton('Delete account');
+    await openFinalConfirmation();
 
-    await pressButton('Cancel');
+    await pressButton('Keep my account');
 
     expect(device.services.server.requests.map(({ method }) => method)).not.toContain('DELETE');
   });
@@ -134,9 +139,9 @@ describe('deleting the account', () => {
   test('stays signed in when the server does not answer', async () => {
     const { device } = await renderSettings();
     device.services.server.interceptRequest = () => Promise.reject(new Error('timeout'));
-    await pressButton('Delete account');
+    await openFinalConfirmation();
 
-    await pressButton('Delete account and all plans');
+    await pressButton('Delete permanently');
 
     expect(await screen.findByText(/could not be deleted/)).toBeOnTheScreen();
     expect(device.select(selectAccountId)).not.toBeNull();

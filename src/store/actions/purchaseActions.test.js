@@ -176,7 +176,7 @@ describe('an unfinished transaction', () => {
     expect(device.select(selectEntitlement)).toBe('purchased');
   });
 
-  test('keeps its outcome when the Paywall opens again', async () => {
+  test('keeps its outcome when the Paywall closes', async () => {
     const device = await startDeviceWithUnverifiedPayment();
 
     device.dispatch(outcomeDismissed());
