@@ -17,6 +17,8 @@ import { Touchable } from '../../ui/Touchable';
 import { createThemedStyles, useColors } from '../../ui/useTheme';
 
 const MAX_WIDTH = 720;
+/** In a narrower window, equal widths would not hold the longest label. */
+const EQUAL_ACTIONS_MIN_WIDTH = 360;
 const CLOSE_DISTANCE = 40;
 const CLOSE_VELOCITY = 500;
 
@@ -24,11 +26,16 @@ function SheetAction({ label, icon: Icon, isDestructive = false, onPress }) {
   const colors = useColors();
   const styles = useStyles();
   const { isReadOnly, guardWrite } = useWriteGuard();
+  const isNarrow = useWindowDimensions().width < EQUAL_ACTIONS_MIN_WIDTH;
   const color = isDestructive ? 'danger' : 'primary';
   return (
     <Touchable
       aria-label={label}
-      style={[styles.action, isDestructive && styles.destructiveAction]}
+      style={[
+        styles.action,
+        isNarrow && styles.narrowAction,
+        isDestructive && styles.destructiveAction,
+      ]}
       isLocked={isReadOnly}
       onPress={guardWrite(onPress)}
     >
@@ -118,7 +125,9 @@ const useStyles = createThemedStyles((colors) => ({
   half: { flex: 1 },
   actions: { flexDirection: 'row', gap: 8 },
   action: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     minHeight: 62,
     paddingVertical: 8,
     alignItems: 'center',
@@ -127,6 +136,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.button,
     backgroundColor: colors.primarySoft,
   },
+  narrowAction: { flexBasis: 'auto', minWidth: sizes.touchTarget },
   destructiveAction: { backgroundColor: colors.dangerSoft },
   actionLabel: { textAlign: 'center' },
 }));

@@ -73,6 +73,15 @@ describe('the viewport', () => {
     expect(await findNodeCenter('A')).toEqual({ x: x + 200, y: y - 200 });
   });
 
+  test('stays still on the screen when a banner takes height from the canvas', async () => {
+    await renderFlowchart(PAIR);
+    const { x, y } = await findNodeCenter('A');
+
+    await layOutCanvas({ ...CANVAS_SIZE, height: CANVAS_SIZE.height - 60 });
+
+    expect(await findNodeCenter('A')).toEqual({ x, y: y - 60 });
+  });
+
   test('stays still when another device adds a task', async () => {
     const { device, projectId, taskIds } = await renderFlowchart(createChain(6));
     const center = await findNodeCenter('1');
@@ -181,12 +190,12 @@ describe('a long press', () => {
     expect(querySheet('A')).toBeOnTheScreen();
   });
 
-  test('gives a haptic signal when it starts and when it links', async () => {
+  test('gives a haptic signal when it starts, reaches a target and links', async () => {
     const { device } = await renderFlowchart({ tasks: ['A', 'B'] });
 
     await longPressAndDrag('A', 'B');
 
-    expect(device.services.haptics.signals).toEqual(['contact', 'contact']);
+    expect(device.services.haptics.signals).toEqual(['contact', 'contact', 'contact']);
   });
 });
 

@@ -8,7 +8,7 @@ import { selectReplica } from '../../store/slices/replicaSlice';
 import { getClearArea } from './clearArea';
 
 /** The quick-add sheet, which stays open after it has added a task, without the keyboard. */
-const QUICK_ADD_SHEET_HEIGHT = 300;
+const QUICK_ADD_SHEET_HEIGHT = 320;
 
 /** A task that another device added has no queued edit, and must not move this viewport. */
 function findLocallyAddedNode(scene, state) {
@@ -64,17 +64,16 @@ export function useViewportFollowing({
   useEffect(() => {
     const previousSize = previousSizeRef.current;
     previousSizeRef.current = size;
-    // A change of the height alone comes from a banner, and the canvas stays as it is.
-    if (previousSize.width === size.width) return;
+    const widthChange = size.width - previousSize.width;
+    const heightChange = size.height - previousSize.height;
+    if (widthChange === 0 && heightChange === 0) return;
+    // A change of the height alone is a banner above the canvas, which must not push the nodes.
+    const yChange = widthChange === 0 ? heightChange : heightChange / 2;
     const { x, y, scale } = viewport.readDestination();
-    viewport.animateTo({
-      x: x + (size.width - previousSize.width) / 2,
-      y: y + (size.height - previousSize.height) / 2,
-      scale,
-    });
+    viewport.jumpTo({ x: x + widthChange / 2, y: y + yChange, scale });
   }, [viewport, size]);
 
   useEffect(() => recoverEmptyViewport(), [scene.revision, tagIds]);
-  useEffect(() => revealSelectedNode(), [selectedTaskId, sheetHeight]);
+  useEffect(() => revealSelectedNode(), [selectedTaskId, sheetHeight, size]);
   useEffect(() => revealAddedNode(), [scene.layout]);
 }
