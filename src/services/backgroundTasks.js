@@ -1,6 +1,8 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
+import { defineGeofenceTask } from './location';
+
 const REFRESH_TASK_NAME = 'background-refresh';
 
 // A lower bound: the system picks the time, and iOS often waits until night.
@@ -20,6 +22,8 @@ export function defineBackgroundTasks(handlers, { crashReporter, widget }) {
   registerTaskAsync(REFRESH_TASK_NAME, { minimumInterval: REFRESH_INTERVAL_MINUTES }).catch(
     crashReporter.recordError,
   );
+
+  defineGeofenceTask((event) => handlers.onGeofenceEvent(event).catch(crashReporter.recordError));
 
   // Only Android asks the app to draw its widget.
   widget.defineDrawTask?.(handlers.loadWidgetSnapshot);

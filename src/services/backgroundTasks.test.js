@@ -3,7 +3,9 @@ import { defineTask } from 'expo-task-manager';
 
 import { createFakeCrashReporter } from '../../test/fakes/device';
 import { defineBackgroundTasks } from './backgroundTasks';
+import { defineGeofenceTask } from './location';
 
+jest.mock('./location', () => ({ defineGeofenceTask: jest.fn() }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
@@ -35,6 +37,14 @@ test('a failed refresh is reported to the system and to the crash reporter', asy
     BackgroundTaskResult.Failed,
     [error],
   ]);
+});
+
+test('a geofence event reaches its handler', async () => {
+  const onGeofenceEvent = jest.fn(async () => {});
+  defineTasks({ onGeofenceEvent });
+  const [onEvent] = defineGeofenceTask.mock.lastCall;
+  await onEvent({ type: 'enter', placeId: 'shop' });
+  expect(onGeofenceEvent).toHaveBeenCalledWith({ type: 'enter', placeId: 'shop' });
 });
 
 test('a widget that the app draws gets the snapshot handler', () => {

@@ -1,4 +1,5 @@
 import { loadApp, reconcileDevice, synchronize } from './actions/appActions';
+import { handleGeofenceEvent, refreshLocation } from './actions/locationActions';
 import { selectDeviceState } from './slices/deviceSlice';
 
 /**
@@ -9,7 +10,17 @@ export function createBackgroundHandlers({ dispatch, getState }) {
   return {
     async onRefresh() {
       dispatch(loadApp());
-      await dispatch(synchronize());
+      try {
+        await dispatch(synchronize());
+        await dispatch(refreshLocation());
+      } finally {
+        await dispatch(reconcileDevice());
+      }
+    },
+
+    async onGeofenceEvent(event) {
+      dispatch(loadApp());
+      await dispatch(handleGeofenceEvent(event));
       await dispatch(reconcileDevice());
     },
 

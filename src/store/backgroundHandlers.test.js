@@ -4,8 +4,10 @@ import {
   advanceToMinute,
   getInstantAfter,
   listScheduledMinutes,
+  reconcile,
   startReconciledDevice,
 } from '../../test/helpers/reminders';
+import { createPlace } from './actions/placeActions';
 import { createBackgroundHandlers } from './backgroundHandlers';
 
 /** A new process that the system starts without a view, two hours after the app was last open. */
@@ -43,6 +45,38 @@ describe('a background refresh', () => {
     connectivity.setOnline(false);
     await handlers.onRefresh();
     expect(getUpdateMinute(widget.getSnapshot())).toBe(0);
+  });
+});
+
+describe('with no view mounted, a task at a place', () => {
+  const SHOP = { name: 'Hardware store', lat: 52.52, lng: 13.405, radiusM: 150 };
+
+  async function launchAwayFromShop() {
+    const { device, taskIds, ...services } = await startReconciledDevice({ tasks: ['Buy paint'] });
+    const placeId = device.dispatch(createPlace(SHOP, taskIds['Buy paint']));
+    await reconcile(device);
+    device.terminate();
+    return { ...services, placeId, handlers: createBackgroundHandlers(device.store) };
+  }
+
+  test('joins the widget on an enter event', async () => {
+    const { handlers, placeId, widget } = await launchAwayFromShop();
+    await handlers.onGeofenceEvent({ type: 'enter', placeId });
+    expect(listTitles(widget.getSnapshot())).toEqual(['Buy paint']);
+  });
+
+  test('leaves the widget on an exit event', async () => {
+    const { handlers, placeId, widget } = await launchAwayFromShop();
+    await handlers.onGeofenceEvent({ type: 'enter', placeId });
+    await handlers.onGeofenceEvent({ type: 'exit', placeId });
+    expect(listTitles(widget.getSnapshot())).toEqual([]);
+  });
+
+  test('joins the widget when a background refresh finds the device there', async () => {
+    const { handlers, location, widget } = await launchAwayFromShop();
+    location.setPosition(SHOP);
+    await handlers.onRefresh();
+    expect(listTitles(widget.getSnapshot())).toEqual(['Buy paint']);
   });
 });
 
