@@ -18,9 +18,13 @@ function resetOutputDirectory() {
 }
 
 async function createPdf({ html, width, height, fileName }) {
+  const outputDirectory = resetOutputDirectory();
   const { uri } = await printToFileAsync({ html, width, height, margins: NO_MARGINS });
   const file = new File(uri);
-  await file.move(resetOutputDirectory());
+  // A cancelled export runs to its end, so each one has a directory with the file's random name.
+  const directory = new Directory(outputDirectory, file.name);
+  directory.create();
+  await file.move(directory);
   // `rename` encodes the name. `new File` leaves "[" and "]" unencoded, which Android refuses.
   file.rename(fileName);
   return { uri: file.uri, fileName, isLandscape: width > height };

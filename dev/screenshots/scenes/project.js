@@ -108,9 +108,7 @@ export default [
     async prepare(phone) {
       await openProject(phone);
       await phone.page.evaluate(() => {
-        Object.assign(globalThis.preview.services.printer, {
-          createPdf: Promise.race.bind(Promise, []),
-        });
+        globalThis.preview.services.printer.createPdf = () => new Promise(() => {});
       });
       await chooseMenuItem(phone, 'Export PDF');
     },

@@ -18,10 +18,11 @@ import { useProjectFilter } from './useProjectFilter';
 import { useProjectPdf } from './useProjectPdf';
 import { ViewModeSwitch } from './ViewModeSwitch';
 
-export function ProjectContent({ projectView, focusTaskId, onBack }) {
+export function ProjectContent({ projectView, initialFocusTaskId, onBack }) {
   const { project, graph, openCount } = projectView;
   const { screenReader } = useServices();
   const [viewMode, setViewMode] = useState(screenReader.isEnabled() ? 'list' : 'flowchart');
+  const [focusTaskId, setFocusTaskId] = useState(initialFocusTaskId);
   const { tags, filter, toggleTag, clearTags, toggleCompleted } = useProjectFilter(graph);
   const pdf = useProjectPdf({ projectView, viewMode, filter });
   const [sheet, setSheet] = useState(null);
@@ -29,6 +30,12 @@ export function ProjectContent({ projectView, focusTaskId, onBack }) {
   const openQuickAdd = useCallback((links) => setSheet({ name: 'quickAdd', links }), []);
 
   const hasTasks = graph.tasks.length > 0;
+
+  function changeViewMode(nextViewMode) {
+    if (nextViewMode === viewMode) return;
+    setViewMode(nextViewMode);
+    setFocusTaskId(undefined);
+  }
 
   function renderTasks() {
     if (!hasTasks) return <EmptyProject onAddTask={openQuickAdd} />;
@@ -49,7 +56,7 @@ export function ProjectContent({ projectView, focusTaskId, onBack }) {
   return (
     <>
       <StackHeader title={project.name} onBack={onBack}>
-        {hasTasks && <ViewModeSwitch viewMode={viewMode} onChange={setViewMode} />}
+        {hasTasks && <ViewModeSwitch viewMode={viewMode} onChange={changeViewMode} />}
         <IconButton
           icon={EllipsisIcon}
           label="Project menu"
@@ -72,7 +79,7 @@ export function ProjectContent({ projectView, focusTaskId, onBack }) {
           projectView={projectView}
           viewMode={viewMode}
           isCompletedHidden={filter.isCompletedHidden}
-          onChangeViewMode={setViewMode}
+          onChangeViewMode={changeViewMode}
           onPrint={pdf.print}
           onExport={pdf.share}
           onToggleCompleted={toggleCompleted}

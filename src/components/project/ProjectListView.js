@@ -11,15 +11,16 @@ import { ADD_BUTTON_CLEARANCE, AddButton } from '../common/AddButton';
 import { ProjectListRow } from './ProjectListRow';
 import { TaskMenuSheet } from './TaskMenuSheet';
 
-/** The indent of one level, as a part of the window's shorter side. */
-const INDENT_RATIO = 0.04;
+const LEVEL_INDENT = 16;
+/** Below this width, relative to the text size, a full indent leaves deep rows too little room. */
+const NARROW_WIDTH = 360;
 
 /** Takes the props of `FlowchartView`. */
 export function ProjectListView({ projectView, filter, focusTaskId, onAddTask }) {
   const { graph, taskViewsById } = projectView;
   const { haptics } = useServices();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const [menuTaskId, setMenuTaskId] = useState(null);
   const menuTask = graph.tasksById.get(menuTaskId);
 
@@ -28,7 +29,7 @@ export function ProjectListView({ projectView, filter, focusTaskId, onAddTask })
     [graph, filter.isCompletedHidden],
   );
   const focusIndex = rows.findIndex(({ task }) => task.id === focusTaskId);
-  const levelIndent = Math.round(Math.min(width, height) * INDENT_RATIO);
+  const levelIndent = width / fontScale < NARROW_WIDTH ? LEVEL_INDENT / 2 : LEVEL_INDENT;
 
   const openMenu = useCallback(
     (taskId) => {
@@ -55,10 +56,10 @@ export function ProjectListView({ projectView, filter, focusTaskId, onAddTask })
   return (
     <>
       <FlashList
-        key={focusTaskId}
         data={rows}
         keyExtractor={({ task }) => task.id}
         renderItem={renderRow}
+        maintainVisibleContentPosition={{ disabled: true }}
         initialScrollIndex={focusIndex > 0 ? focusIndex : undefined}
         contentContainerStyle={{
           paddingTop: 6,

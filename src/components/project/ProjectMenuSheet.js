@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { duplicateProject } from '../../store/actions/planActions';
 import { clearTaskPositions } from '../../store/actions/taskActions';
+import { noticeShown } from '../../store/slices/noticeSlice';
 import {
   CopyIcon,
   EyeIcon,
@@ -35,7 +36,9 @@ export function ProjectMenuSheet({
 
   function openDuplicate() {
     const projectId = dispatch(duplicateProject(project.id));
-    if (projectId !== null) navigation.replace('Project', { projectId });
+    if (projectId === null) return;
+    navigation.replace('Project', { projectId });
+    dispatch(noticeShown({ kind: 'success', message: 'Duplicated. This is the copy.' }));
   }
 
   const viewItems = [

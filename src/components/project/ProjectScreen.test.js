@@ -1,16 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns';
 
-import { createDevice } from '../../../test/helpers/device';
+import { createDevice, START_TIME } from '../../../test/helpers/device';
 import { layOutCanvas, queryNode } from '../../../test/helpers/flowchart';
 import { enterText, pressButton } from '../../../test/helpers/interactions';
 import { createPlan, listActionableTitles } from '../../../test/helpers/plan';
+import { chooseMenuItem } from '../../../test/helpers/projectMenu';
 import { renderApp } from '../../../test/helpers/renderApp';
 import { createTags } from '../../../test/helpers/tags';
 import { deleteProject } from '../../store/actions/projectActions';
 import { updateTask } from '../../store/actions/taskActions';
 import { selectProjects, selectTask } from '../../store/selectors/recordSelectors';
 
-const FIFTEEN_DAYS = 15 * 24 * 60 * 60 * 1000;
 const CHAIN = { tasks: ['Paint', 'Sand'], links: [['Sand', 'Paint']] };
 const DIMMED_HINT = 'Has none of the selected tags';
 
@@ -31,15 +32,10 @@ async function openReadOnlyList() {
   const device = await createDevice();
   const { projectId } = createPlan(device, CHAIN);
   await device.sync();
-  device.backend.clock.advance(FIFTEEN_DAYS);
+  device.backend.clock.setTime(addDays(START_TIME, 15));
   const navigation = await renderApp(device, 'Project', { projectId });
   await pressButton('List view');
   return navigation;
-}
-
-async function chooseMenuItem(label) {
-  await pressButton('Project menu');
-  await pressButton(label);
 }
 
 function getRow(title) {
@@ -79,6 +75,25 @@ describe('the screen', () => {
 
     expect(screen.queryByText('What comes first?')).not.toBeOnTheScreen();
     expect(screen.getByLabelText('Task title')).toBeOnTheScreen();
+  });
+
+  test('Show in flowchart leaves the List view and reveals the task', async () => {
+    await openList(CHAIN);
+    await pressButton('Sand');
+
+    await pressButton('Show in flowchart');
+    await layOutCanvas();
+
+    expect(queryNode('Sand')).toBeOnTheScreen();
+  });
+
+  test('keeps its view after a visit to Task Detail', async () => {
+    await openList(CHAIN);
+    await pressButton('Sand');
+
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('List view')).toBeSelected();
   });
 
   test('says so when the project is deleted while it shows', async () => {

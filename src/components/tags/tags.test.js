@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns';
 
-import { createDevice } from '../../../test/helpers/device';
+import { createDevice, START_TIME } from '../../../test/helpers/device';
 import { enterText, pressButton } from '../../../test/helpers/interactions';
 import { createPlan } from '../../../test/helpers/plan';
 import { renderApp } from '../../../test/helpers/renderApp';
@@ -9,7 +10,6 @@ import { PALETTE } from '../../domain/colors';
 import { MAX_TAGS_PER_TASK } from '../../domain/limits';
 import { selectTags } from '../../store/selectors/recordSelectors';
 
-const FIFTEEN_DAYS = 15 * 24 * 60 * 60 * 1000;
 const PICKER_FIELD = 'Find or create a tag';
 
 /** An account with one task, which has the tags `appliedNames` and not the tags `otherNames`. */
@@ -69,7 +69,7 @@ describe('the Tags screen', () => {
     const device = await openTags(['Paint']);
     await pressButton('Paint, 1 task');
 
-    fireEvent.press(screen.getByLabelText('Delete tag'));
+    await pressButton('Delete tag');
     expect(screen.getByText(/removed from 1 task/)).toBeOnTheScreen();
 
     await pressButton('Delete');
@@ -88,7 +88,7 @@ describe('the Tags screen', () => {
   test('in read-only mode, a tag opens the Paywall', async () => {
     const { device } = await createTaggedTask(['Paint']);
     await device.sync();
-    device.backend.clock.advance(FIFTEEN_DAYS);
+    device.backend.clock.setTime(addDays(START_TIME, 15));
     const navigation = await renderApp(device, 'Tags');
 
     await pressButton('Paint, 1 task');
@@ -169,7 +169,7 @@ describe('the tag picker', () => {
     await openPicker([]);
     await enterText(PICKER_FIELD, 'Errands');
 
-    fireEvent.press(screen.getByLabelText('Done'));
+    await pressButton('Done');
 
     expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
   });
