@@ -20,6 +20,14 @@
       svg {
         flex-shrink: 0;
       }
+      /* A covered screen keeps its size on a phone. At zero height its list would mount every row. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+      }
+      #root div[style*='display: none'],
+      #root div[style*='display: none'] * {
+        visibility: hidden !important;
+      }
       /* A phone draws no focus ring around a text field. */
       input,
       textarea {

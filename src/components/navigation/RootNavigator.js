@@ -1,4 +1,4 @@
-import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
+import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 
@@ -16,18 +16,21 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator();
 
-const MODAL_OPTIONS = { ...TransitionPresets.ModalSlideFromBottomIOS, gestureEnabled: false };
-
 export function RootNavigator() {
   const isSignedIn = useSelector(selectAccountId) !== null;
   const isMotionReduced = useReducedMotion();
+  const modalOptions = {
+    animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+    gestureEnabled: false,
+  };
 
   return (
     <Stack.Navigator
       screenOptions={{
         headerShown: false,
         cardStyle: { flex: 1 },
-        ...(isMotionReduced && { animation: 'none' }),
+        // Not 'none': the stack then collapses a covered screen, and its list mounts every row.
+        ...(isMotionReduced && { animation: 'fade' }),
       }}
     >
       {isSignedIn ? (
@@ -48,9 +51,9 @@ export function RootNavigator() {
           <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Screen name="Tags" component={TagsScreen} />
           <Stack.Screen name="Places" component={PlacesScreen} />
-          <Stack.Screen name="PlacePicker" component={PlacePickerScreen} options={MODAL_OPTIONS} />
-          <Stack.Screen name="Reorder" component={ReorderScreen} options={MODAL_OPTIONS} />
-          <Stack.Screen name="Paywall" component={PaywallScreen} options={MODAL_OPTIONS} />
+          <Stack.Screen name="PlacePicker" component={PlacePickerScreen} options={modalOptions} />
+          <Stack.Screen name="Reorder" component={ReorderScreen} options={modalOptions} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} options={modalOptions} />
         </>
       ) : (
         <Stack.Screen name="SignIn" component={SignInScreen} />
