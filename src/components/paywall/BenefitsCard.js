@@ -8,7 +8,7 @@ import { createThemedStyles, useColors } from '../../ui/useTheme';
 const BENEFITS = [
   { Icon: InfinityIcon, title: 'Pay once', caption: 'No subscription, ever' },
   { Icon: SmartphoneIcon, title: 'All your devices', caption: 'One purchase unlocks them all' },
-  { Icon: WorkflowIcon, title: 'Edit everything', caption: 'Projects, tasks, places, reminders' },
+  { Icon: WorkflowIcon, title: 'Edit everything', caption: 'Projects, tasks and places' },
 ];
 
 export function BenefitsCard() {
