@@ -47,6 +47,16 @@ export function buildProjectGraph({ tasks, dependencies }) {
   };
 }
 
+/**
+ * Returns `graph` with newer records of the same tasks, which spares sorting and indexing again.
+ * Returns null when `tasksById` holds other tasks.
+ */
+export function replaceTaskRecords(graph, tasksById) {
+  if (tasksById.size !== graph.tasks.length) return null;
+  const tasks = graph.tasks.map((task) => tasksById.get(task.id));
+  return tasks.includes(undefined) ? null : { ...graph, tasks, tasksById };
+}
+
 function collectReachableIds(taskId, dependenciesByTaskId, endField) {
   const reachableIds = new Set();
   const pendingIds = [taskId];

@@ -1,6 +1,10 @@
 import { shallowEqual } from 'react-redux';
 
-import { buildProjectGraph, compareByCreation } from '../../domain/projectGraph';
+import {
+  buildProjectGraph,
+  compareByCreation,
+  replaceTaskRecords,
+} from '../../domain/projectGraph';
 import { buildProjectView } from '../../domain/projectView';
 import { compareByUrgency } from '../../domain/taskViews';
 import { getCollection } from '../../sync/replica';
@@ -13,15 +17,27 @@ import { selectPlacesById, selectProject, selectProjects, selectTask } from './r
 // One selector per project record, so that an edit recomputes only its own project.
 const viewSelectorsByProject = new WeakMap();
 
-function createProjectViewSelector(project) {
-  const selectGraph = createSelector(
+function createGraphSelector(projectId) {
+  let previous = null;
+  return createSelector(
     [
-      (state) => getCollection(selectReplica(state), 'task', project.id),
-      (state) => getCollection(selectReplica(state), 'dependency', project.id),
+      (state) => getCollection(selectReplica(state), 'task', projectId),
+      (state) => getCollection(selectReplica(state), 'dependency', projectId),
     ],
-    (tasks, dependencies) =>
-      buildProjectGraph({ tasks: [...tasks.values()], dependencies: [...dependencies.values()] }),
+    (tasks, dependencies) => {
+      const updatedGraph =
+        previous?.dependencies === dependencies ? replaceTaskRecords(previous.graph, tasks) : null;
+      const graph =
+        updatedGraph ??
+        buildProjectGraph({ tasks: [...tasks.values()], dependencies: [...dependencies.values()] });
+      previous = { graph, dependencies };
+      return graph;
+    },
   );
+}
+
+function createProjectViewSelector(project) {
+  const selectGraph = createGraphSelector(project.id);
   const selectHasStartDates = createSelector([selectGraph], (graph) =>
     graph.tasks.some((task) => task.startAt !== null),
   );
