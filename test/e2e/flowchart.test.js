@@ -43,10 +43,14 @@ async function flingDown(page, { x, y }, distance) {
   await dispatchTouch('touchEnd', FLING_STEP_COUNT);
 }
 
-async function openFlowchart(tasks) {
+async function openFlowchart(tasks, { isMotionReduced = false } = {}) {
   const projects = [{ name: 'Plan', color: PALETTE[0].value, tasks }];
   const account = await driver.createAccount({ edits: createPlanEdits({ projects }, Date.now()) });
   const phone = await driver.openPhone({ account });
+  if (isMotionReduced) {
+    await phone.page.emulateMedia({ reducedMotion: 'reduce' });
+    await phone.restartApp();
+  }
   await phone.tap(phone.getByText('Projects'));
   await phone.tap(phone.getByText('Plan'));
   const nodes = phone.page.getByTestId(/^node:/);
@@ -112,6 +116,15 @@ test('a long press and a drag link two tasks, and the first stays where it is', 
 
   await expectVisible(phone.getNode('A').getByText('Waits for 1'));
   expect((await phone.measureNode('B')).center).toEqual(start.center);
+});
+
+test('with Reduce Motion, nodes still reach their new layout', async () => {
+  const phone = await openFlowchart(UNLINKED_TASKS, { isMotionReduced: true });
+
+  await phone.longPressAndDrag(phone.getNode('B'), phone.getNode('A'));
+
+  await expectVisible(phone.getNode('A').getByText('Waits for 1'));
+  expect((await phone.measureNode('A')).x).toBeGreaterThan((await phone.measureNode('B')).x);
 });
 
 test('a target that would close a loop is marked, and refused when the finger lifts', async () => {

@@ -33,9 +33,10 @@ export function Canvas({
   onAddTask,
 }) {
   const { isReadOnly } = useWriteGuard();
-  const controlsBottom = Math.max(useSafeAreaInsets().bottom, sizes.screenMargin);
+  const insets = useSafeAreaInsets();
+  const controlsBottom = Math.max(insets.bottom, sizes.screenMargin);
   const controlsTop = controlsBottom + sizes.floatingButton;
-  const clearArea = getClearArea(size, controlsTop);
+  const clearArea = getClearArea(size, insets, controlsTop);
   const { type, taskId } = interaction;
 
   const [opening] = useState(() => {
@@ -75,6 +76,7 @@ export function Canvas({
       )}
       {type === 'idle' && graph.tasks.length > 0 && (
         <ViewportButtons
+          left={insets.left + sizes.screenMargin}
           bottom={controlsBottom}
           onFitAll={() => viewport.animateTo(fitRectangle(scene.bounds, clearArea))}
           onShowActionable={() =>

@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hideCompletedTasks } from '../../domain/flowchart/filters';
 import { AddButton } from '../common/AddButton';
@@ -15,6 +16,7 @@ import { IDLE, useInteraction } from './useInteraction';
  * @param {(links: { prerequisiteId?: string, dependentId?: string }) => void} props.onAddTask
  */
 export function FlowchartView({ projectView, filter, focusTaskId, onAddTask }) {
+  const insets = useSafeAreaInsets();
   const [size, setSize] = useState(null);
   const graph = useMemo(
     () => (filter.isCompletedHidden ? hideCompletedTasks(projectView.graph) : projectView.graph),
@@ -37,10 +39,13 @@ export function FlowchartView({ projectView, filter, focusTaskId, onAddTask }) {
     if (width > 0 && height > 0) setSize({ width, height });
   }
 
+  // In landscape, the canvas reaches past the screen's padding to the edges of the display.
+  const bleed = { marginLeft: -insets.left, marginRight: -insets.right };
+
   // A sheet's closing animation would keep the canvas on screen after it has unmounted.
   return (
     <LayoutAnimationConfig skipExiting>
-      <View testID="flowchart" onLayout={handleLayout} style={styles.container}>
+      <View testID="flowchart" onLayout={handleLayout} style={[styles.container, bleed]}>
         {size && (
           <Canvas
             projectView={projectView}

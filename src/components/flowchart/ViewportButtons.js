@@ -4,9 +4,9 @@ import { IconButton } from '../../ui/IconButton';
 import { CrosshairIcon, ScanIcon } from '../../ui/icons';
 import { sizes } from '../../ui/theme';
 
-export function ViewportButtons({ bottom, onFitAll, onShowActionable }) {
+export function ViewportButtons({ left, bottom, onFitAll, onShowActionable }) {
   return (
-    <View style={[styles.row, { bottom }]}>
+    <View style={[styles.row, { left, bottom }]}>
       <IconButton isRaised icon={ScanIcon} size={20} label="Fit all tasks" onPress={onFitAll} />
       <IconButton
         isRaised
@@ -22,7 +22,6 @@ export function ViewportButtons({ bottom, onFitAll, onShowActionable }) {
 const styles = StyleSheet.create({
   row: {
     position: 'absolute',
-    left: sizes.screenMargin,
     height: sizes.floatingButton,
     flexDirection: 'row',
     alignItems: 'center',

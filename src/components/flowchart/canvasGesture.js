@@ -71,15 +71,18 @@ function createPanGesture(canvas, { handleNodeDrop }) {
     .onFinalize(() => grabOffset.set(null));
 }
 
-function createPinchGesture({ viewport, minScale }) {
+/** The focal point comes from the touches, whose coordinates are always relative to the canvas. */
+function createPinchGesture({ viewport, minScale, drag: { pinchCenter } }) {
   return Gesture.Pinch()
-    .withTestId('canvas-pinch')
-    .onChange(({ scaleChange, focalX, focalY, numberOfPointers }) => {
-      // As a finger lifts, iOS reports the other finger as the focal point.
-      if (numberOfPointers < 2) return;
-      const focalPoint = { x: focalX, y: focalY };
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      pinchCenter.set(second ? { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 } : null);
+    })
+    .onChange(({ scaleChange }) => {
+      const focalPoint = pinchCenter.get();
+      if (focalPoint === null) return;
       viewport.jumpTo(zoomViewport(viewport.read(), scaleChange, focalPoint, minScale));
-    });
+    })
+    .onFinalize(() => pinchCenter.set(null));
 }
 
 /** Links the node on which the finger has rested. It pans once `handleLinkStart` clears `linkEnd`. */

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
-/** The UI thread's state of a drag that links or moves a node. Each value is null when unused. */
+/** The UI thread's state of the gesture in progress. Each value is null when unused. */
 export function useDrag() {
   /** The finger on the screen. */
   const pointer = useSharedValue(null);
@@ -11,9 +11,11 @@ export function useDrag() {
   const nodePosition = useSharedValue(null);
   /** The free end of the link in the scene. */
   const linkEnd = useSharedValue(null);
+  /** The point between two fingers on the screen. */
+  const pinchCenter = useSharedValue(null);
 
   return useMemo(
-    () => ({ pointer, grabOffset, nodePosition, linkEnd }),
-    [pointer, grabOffset, nodePosition, linkEnd],
+    () => ({ pointer, grabOffset, nodePosition, linkEnd, pinchCenter }),
+    [pointer, grabOffset, nodePosition, linkEnd, pinchCenter],
   );
 }

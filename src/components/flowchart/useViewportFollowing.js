@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'react-redux';
 
 import { findNodeToRecover, frameTasks, revealRectangle } from '../../domain/canvas/framing';
@@ -36,10 +37,11 @@ export function useViewportFollowing({
   sheetHeight,
 }) {
   const store = useStore();
+  const insets = useSafeAreaInsets();
   const previousSizeRef = useRef(size);
 
   function revealNode(node, coveredHeight) {
-    const area = getClearArea(size, coveredHeight);
+    const area = getClearArea(size, insets, coveredHeight);
     viewport.animateTo(revealRectangle(viewport.readDestination(), node, area));
   }
 
