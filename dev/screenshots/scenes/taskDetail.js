@@ -40,6 +40,13 @@ export default [
     },
     prepare: (phone) => openTask(phone, 'Print'),
   },
+  {
+    name: 'task-detail-links',
+    async prepare(phone) {
+      await openTask(phone, 'Measure the walls');
+      await phone.getButton('Add a task that this unlocks').scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'task-detail-link-picker', prepare: openPrerequisitePicker },
   {
     name: 'task-detail-link-picker-filtered',

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Divider } from '../../ui/Card';
 import { sizes } from '../../ui/theme';
 import { AgendaItemRow } from './AgendaItemRow';
 import { getAgendaItemKey } from './agendaItems';
@@ -34,6 +35,7 @@ export function AgendaList({ items, pick, pickedDay, onScrollToDay, onShowMoreOc
 
   return (
     <View onTouchStart={handleTouchStart} style={styles.container}>
+      <Divider />
       <FlashList
         ref={listRef}
         data={items}

@@ -7,15 +7,21 @@ import { AppText } from '../../ui/AppText';
 import { Divider } from '../../ui/Card';
 import { Sheet } from '../../ui/Sheet';
 import { DateField } from './DateField';
+import { FormLayout } from './FormLayout';
 import { QuickDayButtons } from './QuickDayButtons';
-import { SheetActions } from './SheetActions';
 
 function DueForm({ task, onSave }) {
   const { now } = useDateContext();
   const [date, setDate] = useState(task.dueAt ? new Date(task.dueAt) : getDefaultDueDate(now));
 
   return (
-    <>
+    <FormLayout
+      title="Due date"
+      canClear={task.dueAt !== null}
+      clearLabel="Remove due date"
+      onClear={() => onSave(null)}
+      onSave={() => onSave(date.toISOString())}
+    >
       <QuickDayButtons onSelect={(day) => onSave(combineDayAndTime(day, date).toISOString())} />
       <View>
         <DateField
@@ -37,20 +43,14 @@ function DueForm({ task, onSave }) {
           </AppText>
         )}
       </View>
-      <SheetActions
-        canClear={task.dueAt !== null}
-        clearLabel="Remove"
-        onClear={() => onSave(null)}
-        onSave={() => onSave(date.toISOString())}
-      />
-    </>
+    </FormLayout>
   );
 }
 
 /** `onSave` receives the new `dueAt`, or null. */
 export function DueSheet({ task, onSave, onClose }) {
   return (
-    <Sheet title="Due date" onClose={onClose}>
+    <Sheet onClose={onClose}>
       <DueForm task={task} onSave={onSave} />
     </Sheet>
   );

@@ -13,9 +13,9 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { radii } from '../../ui/theme';
 import { createThemedStyles } from '../../ui/useTheme';
 import { DateField } from './DateField';
+import { FormLayout } from './FormLayout';
 import { FrequencyPicker } from './FrequencyPicker';
 import { IntervalStepper } from './IntervalStepper';
-import { SheetActions } from './SheetActions';
 import { WeekdayPicker } from './WeekdayPicker';
 
 function RecurrenceSummary({ recurrence, dueAts }) {
@@ -42,7 +42,14 @@ function RecurrenceForm({ task, onSave }) {
   const createSetter = (name) => (value) => setForm({ ...form, [name]: value });
 
   return (
-    <>
+    <FormLayout
+      title="Repeat"
+      canClear={task.recurrence !== null}
+      clearLabel="Don’t repeat"
+      onClear={() => onSave(null)}
+      canSave={errorMessage === null}
+      onSave={() => onSave(createRule(form))}
+    >
       <FrequencyPicker value={form.freq} onChange={createSetter('freq')} />
       <View>
         <IntervalStepper
@@ -56,7 +63,7 @@ function RecurrenceForm({ task, onSave }) {
         <Divider />
         <SwitchRow
           label="Hide until it is due"
-          caption="Shows in Actual tasks from each due day"
+          caption="Comes back on each due day"
           isOn={form.hideUntilDue}
           onChange={createSetter('hideUntilDue')}
           style={styles.row}
@@ -85,21 +92,14 @@ function RecurrenceForm({ task, onSave }) {
           <FieldError message={errorMessage} />
         </View>
       )}
-      <SheetActions
-        canClear={task.recurrence !== null}
-        clearLabel="Don’t repeat"
-        onClear={() => onSave(null)}
-        canSave={errorMessage === null}
-        onSave={() => onSave(createRule(form))}
-      />
-    </>
+    </FormLayout>
   );
 }
 
 /** `onSave` receives the new rule, or null. */
 export function RecurrenceSheet({ task, onSave, onClose }) {
   return (
-    <Sheet title="Repeat" onClose={onClose}>
+    <Sheet onClose={onClose}>
       <RecurrenceForm task={task} onSave={onSave} />
     </Sheet>
   );

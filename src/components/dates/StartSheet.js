@@ -9,8 +9,8 @@ import { Banner } from '../../ui/Banner';
 import { TriangleAlertIcon } from '../../ui/icons';
 import { Sheet } from '../../ui/Sheet';
 import { DateField } from './DateField';
+import { FormLayout } from './FormLayout';
 import { QuickDayButtons } from './QuickDayButtons';
-import { SheetActions } from './SheetActions';
 
 function StartForm({ task, onSave }) {
   const { now, formats } = useDateContext();
@@ -19,7 +19,13 @@ function StartForm({ task, onSave }) {
   const [date, setDate] = useState(isHidden ? new Date(task.startAt) : tomorrow);
 
   return (
-    <>
+    <FormLayout
+      title="Hide until"
+      canClear={isHidden}
+      clearLabel="Show now"
+      onClear={() => onSave(null)}
+      onSave={() => onSave(date.toISOString())}
+    >
       <AppText color="textMuted">The task stays out of Actual tasks until this day.</AppText>
       <QuickDayButtons minimumDate={tomorrow} onSelect={(day) => onSave(day.toISOString())} />
       <DateField
@@ -35,20 +41,14 @@ function StartForm({ task, onSave }) {
           message={`It is due before then, on ${formatWeekdayAndDate(task.dueAt, now, formats)}.`}
         />
       )}
-      <SheetActions
-        canClear={isHidden}
-        clearLabel="Show now"
-        onClear={() => onSave(null)}
-        onSave={() => onSave(date.toISOString())}
-      />
-    </>
+    </FormLayout>
   );
 }
 
 /** `onSave` receives the new `startAt`, or null. */
 export function StartSheet({ task, onSave, onClose }) {
   return (
-    <Sheet title="Hide until" onClose={onClose}>
+    <Sheet onClose={onClose}>
       <StartForm task={task} onSave={onSave} />
     </Sheet>
   );

@@ -37,7 +37,7 @@ describe('Due', () => {
     const { getTask } = await renderTaskDetail(WEEKLY_PLAN);
 
     await pressButton('Due');
-    await pressButton('Remove');
+    await pressButton('Remove due date');
 
     expect(getTask()).toMatchObject({ dueAt: null, recurrence: null });
   });
