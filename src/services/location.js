@@ -42,9 +42,8 @@ async function getAccess() {
   // iOS reports every app as denied while location is off, so the switch is read first.
   if (!(await Location.hasServicesEnabledAsync())) return 'disabled';
 
-  const { granted, canAskAgain, status, ios, android } =
-    await Location.getForegroundPermissionsAsync();
-  if (!granted) return status === 'undetermined' && canAskAgain ? 'undetermined' : 'denied';
+  const { granted, status, ios, android } = await Location.getForegroundPermissionsAsync();
+  if (!granted) return status === 'undetermined' ? 'undetermined' : 'denied';
   if (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse') return 'approximate';
   return (await Location.getBackgroundPermissionsAsync()).granted ? 'always' : 'whileInUse';
 }

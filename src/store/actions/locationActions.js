@@ -129,13 +129,13 @@ export function claimBackgroundAccessOffer() {
   };
 }
 
-/** Shows the system's prompt while the system still allows one, and its settings after that. */
+/** Shows the system's prompt, or its settings once that is answered, and resolves to the access. */
 export function changeLocationAccess() {
   return async (dispatch, getState, { services }) => {
     const access = selectLocationAccess(getState());
-    if (access === 'undetermined') await dispatch(requestLocationAccess());
-    else if (access === 'disabled') await services.location.requestActivation();
+    if (access === 'undetermined') return dispatch(requestLocationAccess());
+    if (access === 'disabled') await services.location.requestActivation();
     else await services.links.openSettings();
-    await dispatch(readLocationAccess());
+    return access;
   };
 }

@@ -1,14 +1,9 @@
 import { isAccessSufficient } from '../../domain/places';
 import { applyFix, readLocationAccess, refreshLocation } from '../actions/locationActions';
+import { selectIsInUse } from '../selectors/accountSelectors';
 import { selectMonitoredPlaces } from '../selectors/placeSelectors';
-import { selectIsForeground } from '../slices/environmentSlice';
 import { selectFix, selectLocationAccess } from '../slices/locationSlice';
-import { selectAccountId } from '../slices/sessionSlice';
 import { whenChanged } from './whenChanged';
-
-function selectIsInUse(state) {
-  return selectAccountId(state) !== null && selectIsForeground(state);
-}
 
 /** The places that the open app follows fixes for, or null while it needs no fixes. */
 function selectWatchedPlaces(state) {

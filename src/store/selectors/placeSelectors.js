@@ -39,7 +39,7 @@ export const selectMonitoredPlaces = createSelector(
 
 /** @returns {import('../../domain/places').Geofence[]} */
 export function selectRegisteredGeofences(state) {
-  return selectDeviceState(state).geofences ?? NO_ITEMS;
+  return selectDeviceState(state).geofences;
 }
 
 /** Returns the access that rules out places on this device, or null when they can work. */

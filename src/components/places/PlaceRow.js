@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { hasPosition } from '../../domain/places';
+import { formatCount } from '../../domain/text';
+import {
+  selectAccessProblem,
+  selectOpenTaskCountsByPlaceId,
+} from '../../store/selectors/placeSelectors';
+import { selectInsidePlaceIds } from '../../store/slices/deviceSlice';
+import { Badge } from '../../ui/Badge';
+import { MapPinIcon, MapPinOffIcon } from '../../ui/icons';
+import { ListRow } from '../../ui/ListRow';
+import { TONES } from '../../ui/tones';
+import { useColors } from '../../ui/useTheme';
+
+export function PlaceIconDisc({ icon: Icon, tone = 'primary' }) {
+  const colors = useColors();
+  const { fill, content } = TONES[tone];
+  return (
+    <View style={[styles.disc, { backgroundColor: colors[fill] }]}>
+      <Icon size={18} color={colors[content]} />
+    </View>
+  );
+}
+
+function getBadge({ isInactive, isInside }) {
+  if (isInactive) return { label: 'Inactive', tone: 'warning' };
+  return isInside ? { label: 'Here', tone: 'primary' } : null;
+}
+
+/** A place with its task count and status. The remaining props are those of `ListRow`. */
+export function PlaceRow({ place, trailing, ...rowProps }) {
+  const taskCount = useSelector((state) => selectOpenTaskCountsByPlaceId(state).get(place.id));
+  const isInside = useSelector((state) => selectInsidePlaceIds(state).includes(place.id));
+  const isInactive = useSelector(selectAccessProblem) !== null || !hasPosition(place);
+
+  const badge = getBadge({ isInactive, isInside });
+  const usage = taskCount ? formatCount(taskCount, 'open task') : 'No open tasks';
+  const extent = hasPosition(place) ? `${place.radiusM}\u00A0m` : 'No position';
+
+  return (
+    <ListRow
+      aria-label={[place.name, usage, extent, badge?.label].filter(Boolean).join(', ')}
+      leading={
+        <PlaceIconDisc
+          icon={isInactive ? MapPinOffIcon : MapPinIcon}
+          tone={isInactive ? 'neutral' : 'primary'}
+        />
+      }
+      label={place.name}
+      caption={`${usage} · ${extent}`}
+      trailing={
+        <>
+          {badge && <Badge {...badge} />}
+          {trailing}
+        </>
+      }
+      {...rowProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { width: 36, height: 36, borderRadius: 18, alignItems: 'center', justifyContent: 'center' },
+});
