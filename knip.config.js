@@ -3,11 +3,11 @@ module.exports = {
   project: ['**/*.js', '!server/**', '!dev/public/**'],
   // Metro picks widget.ios.js or widget.android.js.
   ignoreUnresolved: ['./widget'],
+  // Taskwarrior, which the benchmark uses when it is installed.
+  ignoreBinaries: ['task'],
   ignoreDependencies: [
     // Installed with expo and jest, at the versions that they need.
     'babel-preset-expo',
     'babel-jest',
-    // expo-font loads Inter through it; listing it keeps its native module at one version.
-    'expo-asset',
   ],
 };

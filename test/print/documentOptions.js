@@ -1,4 +1,5 @@
 import { createGraph, generatePlan } from '../../bench/graphs';
+import { TASK_DEFAULTS } from '../../src/domain/drafts';
 import { PALETTE } from '../../src/domain/colors';
 import { buildProjectGraph } from '../../src/domain/projectGraph';
 import { buildTaskViews } from '../../src/domain/taskViews';
@@ -12,20 +13,6 @@ const TAGS = [
   { id: 'paint', name: 'Paint' },
   { id: 'weekend', name: 'Weekend' },
 ];
-
-const TASK_DEFAULTS = {
-  color: null,
-  tagIds: [],
-  dueAt: null,
-  startAt: null,
-  status: 'open',
-  delegated: false,
-  delegatedTo: null,
-  placeId: null,
-  recurrence: null,
-  completedAt: null,
-  position: null,
-};
 
 const VERBS = [
   'Measure',
