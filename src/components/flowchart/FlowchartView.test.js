@@ -7,6 +7,7 @@ import {
   CANVAS_SIZE,
   dragCanvas,
   findNodeCenter,
+  getNode,
   layOutCanvas,
   longPressAndDrag,
   queryNode,
@@ -93,7 +94,7 @@ describe('the viewport', () => {
       await device.sync();
     });
 
-    expect(queryNode('0')).toBeOnTheScreen();
+    expect(getNode('0')).toBeOnTheScreen();
     expect(await findNodeCenter('1')).toEqual(center);
   });
 
