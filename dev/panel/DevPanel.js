@@ -19,9 +19,8 @@ export function DevPanel({ services, store }) {
       <IconButton
         icon={SmartphoneIcon}
         label="Open the dev panel"
-        color="textMuted"
-        size={18}
-        isRaised
+        color="onToast"
+        size={14}
         onPress={() => setIsOpen(true)}
         style={styles.openButton}
       />
@@ -44,7 +43,15 @@ export function DevPanel({ services, store }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  openButton: { position: 'absolute', left: 8, bottom: 96 },
+  // A tab within the screens' margin, so that it covers none of their controls.
+  openButton: {
+    position: 'absolute',
+    top: '45%',
+    left: -26,
+    paddingRight: 2,
+    alignItems: 'flex-end',
+    backgroundColor: colors.toast,
+  },
   panel: {
     position: 'absolute',
     left: 8,

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 
 import { getDistance } from '../../src/domain/geo';
 import { hasPosition } from '../../src/domain/places';
+import { selectRegisteredGeofences } from '../../src/store/selectors/placeSelectors';
 import { selectPlaces } from '../../src/store/selectors/recordSelectors';
 
 const FAR_POSITION = { lat: 48.1372, lng: 11.5756 };
@@ -24,7 +25,7 @@ export async function readPanelState(services, store) {
       'No signal': null,
     },
     position: currentPlace ?? position,
-    geofenceCount: location.geofences.length,
+    geofenceCount: selectRegisteredGeofences(store.getState()).length,
     locationAccess: await location.getAccess(),
     notificationPermission: await notifier.permission(),
     isOnline: connectivity.isOnline(),

@@ -1,7 +1,6 @@
-import { subDays } from 'date-fns';
-
 import { createPlanEdits } from '../../sampleData/createSampleEdits';
 import { SCENE_NOW } from '../sceneTime';
+import { EXPIRED_ACCOUNT } from '../trialAccounts';
 
 const LONG_NAME = 'The recycling centre behind the old railway goods yard, by the second gate';
 
@@ -37,6 +36,11 @@ async function enterName({ page, tap }) {
   await field.fill('Office');
 }
 
+async function reduceRadius({ page, swipe }) {
+  const { x, y, width, height } = await page.getByRole('slider').boundingBox();
+  await swipe({ x: x + width / 8, y: y + height / 2 }, { dx: -width / 12 });
+}
+
 function runSteps(...steps) {
   return async (phone) => {
     for (const step of steps) await step(phone);
@@ -49,12 +53,7 @@ const goOffline = ({ setOffline }) => setOffline(true);
 
 export default [
   { name: 'places-picker-edit', prepare: openStoredPlace },
-  {
-    name: 'places-picker-moved',
-    prepare: runSteps(openNewPlace, ({ page, swipe }) =>
-      swipe(page.getByLabel('Map', { exact: true }), { dx: 90, dy: 60 }),
-    ),
-  },
+  { name: 'places-picker-small-radius', prepare: runSteps(openNewPlace, enterName, reduceRadius) },
   { name: 'places-picker-invalid', prepare: runSteps(openNewPlace, tapButton('Save place')) },
   { name: 'places-picker-offer', prepare: runSteps(withAccess('undetermined'), openNewPlace) },
   { name: 'places-picker-denied', prepare: runSteps(withAccess('denied'), openNewPlace) },
@@ -88,7 +87,7 @@ export default [
   },
   {
     name: 'places-read-only',
-    account: { trialStartedAt: subDays(Date.now(), 15).toISOString() },
+    account: EXPIRED_ACCOUNT,
     prepare: openPlaces,
   },
   {

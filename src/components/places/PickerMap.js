@@ -23,7 +23,7 @@ function LocationNotice({ locatingStatus }) {
   const problem = useSelector(selectAccessProblem);
   return (
     <>
-      <LocationBanner problem={problem} consequence="this place will be inactive" />
+      <LocationBanner problem={problem} consequence="the place is inactive" />
       {problem === null && locatingStatus === 'failed' && (
         <Banner icon={MapPinOffIcon} message="Your location can’t be found right now." />
       )}

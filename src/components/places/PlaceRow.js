@@ -30,18 +30,18 @@ function getBadge({ isInactive, isInside }) {
 }
 
 /** A place with its task count and status. The remaining props are those of `ListRow`. */
-export function PlaceRow({ place, trailing, ...rowProps }) {
+export function PlaceRow({ place, trailing, hasChevron, ...rowProps }) {
   const taskCount = useSelector((state) => selectOpenTaskCountsByPlaceId(state).get(place.id));
   const isInside = useSelector((state) => selectInsidePlaceIds(state).includes(place.id));
   const isInactive = useSelector(selectAccessProblem) !== null || !hasPosition(place);
 
   const badge = getBadge({ isInactive, isInside });
   const usage = taskCount ? formatCount(taskCount, 'open task') : 'No open tasks';
-  const extent = hasPosition(place) ? `${place.radiusM}\u00A0m` : 'No position';
+  const caption = hasPosition(place) ? usage : `${usage}, no position`;
 
   return (
     <ListRow
-      aria-label={[place.name, usage, extent, badge?.label].filter(Boolean).join(', ')}
+      aria-label={[place.name, caption, badge?.label].filter(Boolean).join(', ')}
       leading={
         <PlaceIconDisc
           icon={isInactive ? MapPinOffIcon : MapPinIcon}
@@ -49,7 +49,8 @@ export function PlaceRow({ place, trailing, ...rowProps }) {
         />
       }
       label={place.name}
-      caption={`${usage} · ${extent}`}
+      caption={caption}
+      hasChevron={hasChevron && badge === null}
       trailing={
         <>
           {badge && <Badge {...badge} />}

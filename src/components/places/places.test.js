@@ -101,7 +101,7 @@ describe('without a map', () => {
     await saveAs('Office');
     await pressButton('Save anyway');
     expect(device.select(selectPlaces)).toMatchObject([{ name: 'Office', ...UNSET_POSITION }]);
-    expect(await screen.findByRole('button', { name: /No position, Inactive$/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /no position, Inactive$/ })).toBeOnTheScreen();
   });
 });
 
@@ -126,7 +126,7 @@ describe('the permission', () => {
 
   test('when denied, is explained with a link to the settings', async () => {
     const device = await openNewPlace({ access: 'denied' });
-    await pressButton(/Location is off for Thenly, so this place will be inactive/);
+    await pressButton(/Location is off for Thenly, so the place is inactive/);
     expect(device.services.links.settingsOpenCount).toBe(1);
   });
 

@@ -7,7 +7,7 @@ import { changeLocationAccess, findCurrentPosition } from '../../store/actions/l
 import { selectPlaces } from '../../store/selectors/recordSelectors';
 import { selectLocationAccess } from '../../store/slices/locationSlice';
 
-const CIRCLE_RADIUS_POINTS = 100;
+const CIRCLE_RADIUS_POINTS = 92;
 const CITY_ZOOM = 11;
 const WORLD_CAMERA = { lat: 30, lng: 0, zoom: 1 };
 

@@ -14,6 +14,7 @@ function selectWatchedPlaces(state) {
 
 /** Follows the device's position while the app is open and an open task has a place. */
 export function startLocationListener(startListening) {
+  let watchedPlaces = null;
   let stopWatching = null;
 
   startListening({
@@ -23,9 +24,11 @@ export function startLocationListener(startListening) {
   });
 
   startListening({
-    predicate: whenChanged(selectWatchedPlaces),
+    // `whenChanged` would also select from the previous state, which rebuilds the project views.
+    predicate: (_action, state) => selectWatchedPlaces(state) !== watchedPlaces,
     effect: async (_action, { dispatch, getState, extra: { services } }) => {
-      if (selectWatchedPlaces(getState()) === null) {
+      watchedPlaces = selectWatchedPlaces(getState());
+      if (watchedPlaces === null) {
         stopWatching?.();
         stopWatching = null;
         return;
