@@ -49,12 +49,15 @@ export function createSyncSession({ accountId, services, dispatch, getState }) {
   }
 
   async function attemptSync() {
-    if (signal.aborted || !selectIsOnline(getState())) return;
     try {
+      // A suspended app, or one without a view, is not told that the connection is back.
+      const isOnline = selectIsOnline(getState()) || (await services.connectivity.refresh());
+      if (signal.aborted || !isOnline) return;
       await runSync({
         api,
         clock: services.clock,
         getReplica: () => selectReplica(getState()),
+        getUser: () => selectUser(getState()),
         getBatch: () => selectBatch(getState()),
         commitChange: (change) => dispatchWhileOpen(commitChange(change)),
         onEditsRejected: (message) => dispatchWhileOpen(showError(message)),

@@ -20,7 +20,8 @@ export async function createAuthorizationRequest({ server, crypto, authBrowser }
 
 /** Returns the code in `redirectUrl`, or null when that URL does not answer `attempt`. */
 export function readAuthorizationCode(redirectUrl, attempt) {
-  const { searchParams } = new URL(redirectUrl);
+  // The system passes on any link to the app, including those for which `new URL` throws.
+  const searchParams = new URLSearchParams(/\?([^#]*)/.exec(redirectUrl)?.[1] ?? '');
   return searchParams.get('state') === attempt.state ? searchParams.get('code') : null;
 }
 

@@ -2,7 +2,7 @@ import { listConfirmations } from './changePage';
 import { collectWithDependentEdits } from './editQueue';
 import { observeServerTime } from './serverClock';
 
-/** @import { Edit } from './api' */
+/** @import { Edit, User } from './api' */
 /** @import { Replica, ReplicaChange } from './replica' */
 
 /**
@@ -10,21 +10,24 @@ import { observeServerTime } from './serverClock';
  * @property {ReturnType<import('./accountApi').createAccountApi>} api
  * @property {{ now: () => number }} clock
  * @property {() => Replica} getReplica
+ * @property {() => User} getUser Keeps its identity until the user changes.
  * @property {() => Edit[]} getBatch The edits that may be pushed now.
  * @property {(change: ReplicaChange) => void} commitChange
  * @property {(message: string) => void} onEditsRejected
  * @property {() => void} onTrialExpired After this call, `getBatch` must return no edits.
  */
 
-/** Returns the accepted edits with their version, or null when the server applied nothing. */
+/** Returns the accepted edits: all of `edits`, or none. */
 async function pushBatch(context, edits) {
+  const user = context.getUser();
   try {
-    const { version } = await context.api.pushEdits(edits);
-    return { edits, version };
+    await context.api.pushEdits(edits);
+    return edits;
   } catch (error) {
     if (error.code === 'trial_expired') {
-      context.onTrialExpired();
-      return null;
+      // A purchase that was verified during the request makes the refusal obsolete.
+      if (context.getUser() === user) context.onTrialExpired();
+      return [];
     }
     const rejections = error.status === 422 ? error.body?.rejections : undefined;
     if (!rejections?.length) throw error;
@@ -33,23 +36,24 @@ async function pushBatch(context, edits) {
     const { editQueue } = context.getReplica();
     context.commitChange({ removedEdits: collectWithDependentEdits(editQueue, rejectedEditIds) });
     context.onEditsRejected(rejections[0].message);
-    return null;
+    return [];
   }
 }
 
-/** Accepted edits leave the queue together with the page that contains their effect. */
-async function pullAllPages({ api, clock, getReplica, commitChange }, acceptedBatch) {
+/**
+ * `acceptedEdits` leave the queue with the last page. An earlier page can pass the push's version
+ * without their records, because a record that has changed again since is on a later page.
+ */
+async function pullAllPages({ api, clock, getReplica, commitChange }, acceptedEdits) {
   let page;
   do {
-    page = await api.pullChanges(getReplica().syncState.cursor);
+    const { cursor } = getReplica().syncState;
+    page = await api.pullChanges(cursor);
     const { editQueue, syncState } = getReplica();
     const deviceTime = clock.now();
-    const removedEdits =
-      acceptedBatch !== null && page.cursor >= acceptedBatch.version
-        ? acceptedBatch.edits.filter((edit) => editQueue.has(edit.id))
-        : [];
+    const removedEdits = page.hasMore ? [] : acceptedEdits;
     commitChange({
-      isReset: page.isReset,
+      isReset: page.isReset || cursor === 0,
       confirmations: listConfirmations(page),
       removedEdits,
       syncState: {
@@ -73,8 +77,8 @@ async function pullAllPages({ api, clock, getReplica, commitChange }, acceptedBa
 export async function runSync(context) {
   let batch = context.getBatch();
   do {
-    const acceptedBatch = batch.length > 0 ? await pushBatch(context, batch) : null;
-    await pullAllPages(context, acceptedBatch);
+    const acceptedEdits = batch.length > 0 ? await pushBatch(context, batch) : [];
+    await pullAllPages(context, acceptedEdits);
     batch = context.getBatch();
   } while (batch.length > 0);
 }

@@ -22,12 +22,14 @@ export function createTokenManager({ accountId, tokenStorage, sendRequest, getSe
 
   async function rotateTokens() {
     try {
-      tokens = await sendRequest({
+      const rotatedTokens = await sendRequest({
         method: 'post',
         url: '/auth/refresh',
         data: { refreshToken: tokens.refreshToken },
       });
-      await tokenStorage.save(tokens);
+      // Using the new refresh token invalidates the stored one, so it is stored first.
+      await tokenStorage.save(rotatedTokens);
+      tokens = rotatedTokens;
     } catch (error) {
       throw error.status === 401 ? new SessionEndedError() : error;
     } finally {

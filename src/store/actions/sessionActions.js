@@ -25,12 +25,15 @@ export function openAccount(accountId) {
     dispatch(accountOpened({ accountId, change: loadReplica(services.database, accountId) }));
 }
 
-/** @param {import('../../sync/api').Session} session */
+/**
+ * Keeps the account's stored queue and pulls its records again. Restoring the server from a backup
+ * ends every session, and the restored version can pass this device's old cursor before it returns.
+ * @param {import('../../sync/api').Session} session
+ */
 export function startSession({ tokens, user, serverTime }) {
   return async (dispatch, getState, { services }) => {
     await services.tokenStorage.save(tokens);
     saveChange(services.database, user.id, { confirmations: [createConfirmation('user', user)] });
-    dispatch(updateDeviceState({ accountId: user.id }));
     dispatch(openAccount(user.id));
 
     const { syncState, editQueue } = selectReplica(getState());
@@ -39,7 +42,8 @@ export function startSession({ tokens, user, serverTime }) {
       deviceTime: services.clock.now(),
       hasQueuedEdits: editQueue.size > 0,
     });
-    dispatch(commitChange({ syncState: { ...syncState, clock } }));
+    dispatch(commitChange({ syncState: { cursor: 0, lastSyncedAt: null, clock } }));
+    dispatch(updateDeviceState({ accountId: user.id }));
   };
 }
 

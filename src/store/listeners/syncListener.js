@@ -1,4 +1,5 @@
 import { selectEntitlement, selectHasSendableEdits } from '../selectors/accountSelectors';
+import { selectUser } from '../selectors/recordSelectors';
 import { selectIsForeground, selectIsOnline } from '../slices/environmentSlice';
 import { selectAccountId } from '../slices/sessionSlice';
 import { pushResumed } from '../slices/syncSlice';
@@ -33,8 +34,9 @@ export function startSyncListener(startListening) {
     },
   });
 
+  // A refund and a new purchase can arrive in one pull, which changes only the user.
   startListening({
-    predicate: whenChanged(selectEntitlement),
+    predicate: whenChanged(selectEntitlement, selectUser),
     effect: (_action, { dispatch, getState }) => {
       if (selectEntitlement(getState()) !== 'expired') dispatch(pushResumed());
     },
