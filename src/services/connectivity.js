@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 // `isConnected` is null until it is known. A request is the better test then.
 function isOnline({ isConnected }) {
@@ -10,8 +11,27 @@ export function createConnectivity() {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
-    /** Calls `onChange` with the current state, and after each change. */
-    subscribe: (onChange) => NetInfo.addEventListener((state) => onChange(isOnline(state))),
+    /**
+     * Calls `onChange` with the current state, and after each change. A switch between Wi-Fi and
+     * cellular is reported as a disconnection, because it breaks open sockets without an event.
+     */
+    subscribe(onChange) {
+      let connectedType = null;
+      const unsubscribeFromNetInfo = NetInfo.addEventListener((state) => {
+        const previousType = connectedType;
+        connectedType = state.isConnected ? state.type : null;
+        if (previousType && connectedType && previousType !== connectedType) onChange(false);
+        onChange(isOnline(state));
+      });
+      // iOS does not report the changes that happen while the app is in the background.
+      const appStateSubscription = AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') NetInfo.refresh();
+      });
+      return function unsubscribe() {
+        unsubscribeFromNetInfo();
+        appStateSubscription.remove();
+      };
+    },
     refresh: async () => isOnline(await NetInfo.refresh()),
   };
 }

@@ -10,7 +10,11 @@ export function createServer(url) {
       const socket = new WebSocket(socketUrl, ['bearer', accessToken]);
       socket.onmessage = ({ data }) => onMessage(JSON.parse(data));
       socket.onclose = onClose;
-      return () => socket.close();
+      return function closeSocket() {
+        // Android ignores `close` during the handshake, and opens the socket anyway.
+        socket.onopen = () => socket.close();
+        socket.close();
+      };
     },
   };
 }
