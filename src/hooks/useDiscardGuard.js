@@ -1,17 +1,11 @@
-import { useDialogs } from './useDialogs';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /** Returns a sheet's `onCloseRequest`: it asks before closing while `hasUnsavedText` is true. */
 export function useDiscardGuard(hasUnsavedText, onClose) {
-  const { requestConfirmation } = useDialogs();
+  const requestDiscard = useDiscardConfirmation();
   if (!hasUnsavedText) return undefined;
 
   return async function confirmDiscard() {
-    const isConfirmed = await requestConfirmation({
-      title: 'Discard what you typed?',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (isConfirmed) onClose();
+    if (await requestDiscard({ title: 'Discard what you typed?' })) onClose();
   };
 }

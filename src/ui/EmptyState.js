@@ -1,22 +1,14 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { FlowIllustration } from './FlowIllustration';
-import { createThemedStyles, useColors } from './useTheme';
+import { IconDisc } from './IconDisc';
 
 /** Fills the space that it is given. `children` are the buttons that offer the next step. */
-export function EmptyState({ icon: Icon, title, message, children }) {
-  const colors = useColors();
-  const styles = useStyles();
+export function EmptyState({ icon, title, message, children }) {
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      {Icon ? (
-        <View style={styles.iconDisc}>
-          <Icon size={34} color={colors.primary} />
-        </View>
-      ) : (
-        <FlowIllustration />
-      )}
+      {icon ? <IconDisc icon={icon} size={76} /> : <FlowIllustration />}
       <View style={styles.text}>
         <AppText role="heading" variant="cardTitle" style={styles.centered}>
           {title}
@@ -32,7 +24,7 @@ export function EmptyState({ icon: Icon, title, message, children }) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     paddingHorizontal: 32,
@@ -42,15 +34,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: 22,
   },
-  iconDisc: {
-    width: 80,
-    height: 80,
-    borderRadius: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.primarySoft,
-  },
   text: { maxWidth: 304, paddingTop: 6, gap: 6 },
   centered: { textAlign: 'center' },
   actions: { width: '100%', maxWidth: 304, gap: 6 },
-}));
+});

@@ -1,26 +1,36 @@
+import { View } from 'react-native';
+
+import { IconButton } from './IconButton';
 import { PlusIcon } from './icons';
 import { sizes } from './theme';
-import { Touchable } from './Touchable';
-import { createThemedStyles, useColors } from './useTheme';
+import { createThemedStyles } from './useTheme';
 
-export function FloatingButton({ label, ...touchableProps }) {
-  const colors = useColors();
+export function FloatingButton(buttonProps) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} style={styles.button} {...touchableProps}>
-      <PlusIcon size={26} strokeWidth={2.4} color={colors.onPrimary} />
-    </Touchable>
+    <View style={styles.backing}>
+      <IconButton
+        icon={PlusIcon}
+        size={28}
+        color="onPrimary"
+        style={styles.button}
+        {...buttonProps}
+      />
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // A pressed or locked button is translucent, and the list must not show through it.
+  backing: {
+    borderRadius: sizes.floatingButton / 2,
+    backgroundColor: colors.surface,
+    boxShadow: `0 6px 16px ${colors.primary}4D`,
+  },
   button: {
     width: sizes.floatingButton,
     height: sizes.floatingButton,
     borderRadius: sizes.floatingButton / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
     backgroundColor: colors.primary,
-    boxShadow: `0 6px 16px ${colors.primary}4D`,
   },
 }));

@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { ChevronRightIcon } from './icons';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 import { useColors } from './useTheme';
 
 /**
- * A row of a card or a menu. `leading` replaces the icon, and `trailing` stands after the value.
- * `color` is the colour token of both the icon and the label.
+ * A row of a card or a menu. `leading` replaces the icon, and `trailing` stands after `value` and
+ * `badge`, which large text moves below the label. `color` is the colour token of both the icon and
+ * the label.
  */
 export function ListRow({
   icon: Icon,
@@ -15,6 +17,7 @@ export function ListRow({
   label,
   caption,
   value,
+  badge,
   trailing,
   color,
   hasChevron = false,
@@ -23,12 +26,23 @@ export function ListRow({
   ...touchableProps
 }) {
   const colors = useColors();
+  const isStacked = useIsTextLarge();
   const Container = touchableProps.onPress ? Touchable : View;
+  const valueText = value !== undefined && (
+    <AppText color="textMuted" numberOfLines={isStacked ? 2 : 1} style={!isStacked && styles.value}>
+      {value}
+    </AppText>
+  );
   return (
     <Container style={[styles.row, style]} {...touchableProps}>
       {Icon ? <Icon size={21} color={colors[color ?? 'primary']} /> : leading}
       <View style={styles.text}>
-        <AppText variant="label" color={color ?? 'text'} numberOfLines={2} style={labelStyle}>
+        <AppText
+          variant="label"
+          color={color ?? 'text'}
+          numberOfLines={isStacked ? 4 : 2}
+          style={labelStyle}
+        >
           {label}
         </AppText>
         {caption ? (
@@ -36,12 +50,11 @@ export function ListRow({
             {caption}
           </AppText>
         ) : null}
+        {isStacked && valueText}
+        {isStacked && badge && <View style={styles.stackedBadge}>{badge}</View>}
       </View>
-      {value !== undefined && (
-        <AppText color="textMuted" numberOfLines={1} style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isStacked && valueText}
+      {!isStacked && badge}
       {trailing}
       {hasChevron && <ChevronRightIcon size={18} color={colors.edge} />}
     </Container>
@@ -59,4 +72,5 @@ const styles = StyleSheet.create({
   },
   text: { flexGrow: 1, flexShrink: 1 },
   value: { maxWidth: '50%' },
+  stackedBadge: { paddingTop: 4, alignItems: 'flex-start' },
 });

@@ -18,6 +18,7 @@ import { ActualTaskRow } from './ActualTaskRow';
 import { GroupLabel } from './GroupLabel';
 import { HiddenDeadlineCard } from './HiddenDeadlineCard';
 import { listActualItems } from './listItems';
+import { SectionSubheading } from './SectionSubheading';
 import { SectionToggle } from './SectionToggle';
 
 export const NOTHING_ACTIONABLE_MESSAGE = 'Nothing actionable — add tasks in a project.';
@@ -69,6 +70,7 @@ export function ActualTaskList() {
 
   function renderItem({ item: { type, key, ...itemProps } }) {
     if (type === 'label') return <GroupLabel groupKey={key} {...itemProps} />;
+    if (type === 'subheading') return <SectionSubheading title={itemProps.title} />;
     if (type === 'toggle') return <SectionToggle {...itemProps} onToggle={toggleSection} />;
     return <ActualTaskRow {...itemProps} onBeforeLayoutChange={animateNextLayout} />;
   }

@@ -4,15 +4,12 @@ import { useSelector } from 'react-redux';
 import { formatLongDate } from '../../domain/dateLabels';
 import { formatNumber } from '../../domain/text';
 import { useDateContext } from '../../hooks/useDateContext';
-import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { selectProjects } from '../../store/selectors/recordSelectors';
 import { selectActionableViews, selectOpenTaskCount } from '../../store/selectors/viewSelectors';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { AddButton } from '../common/AddButton';
-import { FirstSyncGate } from '../common/FirstSyncGate';
 import { TabHeader } from '../common/TabHeader';
+import { GettingStarted } from '../projects/GettingStarted';
 import { useProjectCreation } from '../projects/useProjectCreation';
 import { QuickAddSheet } from '../quickAdd/QuickAddSheet';
 import { ActualTaskList, NOTHING_ACTIONABLE_MESSAGE } from './ActualTaskList';
@@ -27,7 +24,6 @@ function describeCounts(actionableCount, openCount) {
 
 export function ActualTasksScreen() {
   const { now, formats } = useDateContext();
-  const { isReadOnly, guardWrite } = useWriteGuard();
   const hasProjects = useSelector((state) => selectProjects(state).length > 0);
   const openCount = useSelector(selectOpenTaskCount);
   const actionableCount = useSelector((state) => selectActionableViews(state).length);
@@ -49,21 +45,12 @@ export function ActualTasksScreen() {
           <AddButton label="Add a task" onPress={openQuickAdd} />
         </>
       ) : (
-        <FirstSyncGate>
-          <EmptyState title={NOTHING_ACTIONABLE_MESSAGE}>
-            <Button
-              label={hasProjects ? 'Add a task' : 'Create a project'}
-              isLocked={isReadOnly}
-              onPress={guardWrite(hasProjects ? openQuickAdd : openProjectForm)}
-            />
-            <Button
-              label="Start from a template"
-              variant="plain"
-              isLocked={isReadOnly}
-              onPress={guardWrite(openTemplates)}
-            />
-          </EmptyState>
-        </FirstSyncGate>
+        <GettingStarted
+          title={NOTHING_ACTIONABLE_MESSAGE}
+          actionLabel={hasProjects ? 'Add a task' : 'Create a project'}
+          onAction={hasProjects ? openQuickAdd : openProjectForm}
+          onTemplatesRequested={openTemplates}
+        />
       )}
       {isAddingTask && <QuickAddSheet onClose={() => setIsAddingTask(false)} />}
       {projectCreationSheet}

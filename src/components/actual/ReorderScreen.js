@@ -8,12 +8,11 @@ import { moveUndatedTask } from '../../store/actions/orderActions';
 import { selectUndatedViews } from '../../store/selectors/actualSelectors';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
-import { ColorDot } from '../../ui/ColorDot';
 import { GripVerticalIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { StackHeader } from '../../ui/StackHeader';
-import { durations, sizes } from '../../ui/theme';
+import { durations, radii, sizes, typography } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/useTheme';
 
@@ -48,10 +47,18 @@ function ReorderRow({ view, index }) {
       >
         <Card>
           <ListRow
-            leading={<ColorDot color={color} />}
+            leading={
+              <View style={[styles.rank, { backgroundColor: color }]}>
+                <AppText variant="chip" color="onTaskColor" maxFontSizeMultiplier={1.3}>
+                  {index + 1}
+                </AppText>
+              </View>
+            }
+            labelStyle={typography.row}
             label={task.title}
             caption={project.name}
-            trailing={<GripVerticalIcon size={20} color={colors.edge} />}
+            trailing={<GripVerticalIcon size={20} color={colors.textMuted} />}
+            style={styles.row}
           />
         </Card>
       </Touchable>
@@ -84,4 +91,13 @@ export function ReorderScreen({ navigation }) {
 const styles = StyleSheet.create({
   hint: { paddingHorizontal: sizes.screenMargin + 4, paddingBottom: 12 },
   cell: { paddingHorizontal: sizes.screenMargin, paddingVertical: 4 },
+  row: { minHeight: 62, paddingLeft: 14 },
+  rank: {
+    minWidth: 32,
+    height: 32,
+    paddingHorizontal: 6,
+    borderRadius: radii.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

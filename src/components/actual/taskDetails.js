@@ -8,8 +8,8 @@ function describeHiddenDeadline({ task, neededFor }, now, formats) {
   if (neededFor === null || (task.dueAt !== null && task.dueAt <= neededFor.dueAt)) return null;
   return {
     icon: AlarmClockIcon,
-    label: `Needed for ${neededFor.title}, ${formatDay(neededFor.dueAt, now, formats)}`,
-    ellipsizeMode: 'middle',
+    label: `Needed for ${neededFor.title}`,
+    suffix: formatDay(neededFor.dueAt, now, formats),
     color: getDueUrgency(neededFor.dueAt, now) === 'overdue' ? 'danger' : 'warning',
   };
 }

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Divider } from '../../ui/Card';
 import { sizes } from '../../ui/theme';
@@ -12,14 +13,15 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 60, minimumViewTime: 5
 /** Scrolls to `pickedDay` whenever `pick` changes, and reports the day at the top to the strip. */
 export function AgendaList({ items, pick, pickedDay, onScrollToDay, onShowMoreOccurrences }) {
   const listRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
   // A short list cannot bring the picked day to the top, which must not change the selection.
   const isUserScrollingRef = useRef(false);
 
   const scrollToPickedDay = useEffectEvent(() => {
     isUserScrollingRef.current = false;
     const index = items.findIndex(({ day }) => day === pickedDay);
-    if (index === 0) listRef.current.scrollToOffset({ offset: 0 });
-    else listRef.current.scrollToIndex({ index });
+    if (index === 0) listRef.current.scrollToOffset({ offset: 0, animated: !isMotionReduced });
+    else listRef.current.scrollToIndex({ index, animated: !isMotionReduced });
   });
   useEffect(() => {
     scrollToPickedDay();

@@ -1,5 +1,6 @@
 import { useFormik } from 'formik';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { object } from 'yup';
 
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -46,7 +47,11 @@ function NameColorForm({
         onChangeText={handleNameChange}
         onSubmitEditing={submitForm}
       />
-      <ColorPicker value={values.color} onChange={(color) => setFieldValue('color', color)} />
+      <ColorPicker
+        value={values.color}
+        onChange={(color) => setFieldValue('color', color)}
+        style={styles.colors}
+      />
       <Button label={submitLabel} onPress={submitForm} />
     </>
   );
@@ -70,3 +75,8 @@ export function NameColorSheet({ title, onClose, children, ...formProps }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch targets reach into the sheet's margins, which aligns the outer swatches with the field.
+  colors: { marginHorizontal: -8 },
+});

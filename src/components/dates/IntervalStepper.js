@@ -13,7 +13,7 @@ export function IntervalStepper({ freq, interval, onChange }) {
   const addToInterval = (step) => onChange(Math.min(MAX_INTERVAL, Math.max(1, interval + step)));
   return (
     <View style={styles.row}>
-      <AppText variant="label" aria-live="polite" style={styles.label}>
+      <AppText variant="label" accessibilityLiveRegion="polite" style={styles.label}>
         Every {formatPeriod({ freq, interval })}
       </AppText>
       <IconButton

@@ -3,18 +3,18 @@ import { View } from 'react-native';
 
 import { formatTime, formatWeekdayAndDate } from '../../domain/dateLabels';
 import { createRecurrenceForm, createRule, previewRecurrence } from '../../domain/recurrenceForm';
-import { describeRecurrence } from '../../domain/recurrenceLabels';
+import { describeRecurrence, FREQUENCIES } from '../../domain/recurrenceLabels';
 import { useDateContext } from '../../hooks/useDateContext';
 import { AppText } from '../../ui/AppText';
 import { Divider } from '../../ui/Card';
 import { FieldError } from '../../ui/FieldError';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { radii } from '../../ui/theme';
 import { createThemedStyles } from '../../ui/useTheme';
 import { DateField } from './DateField';
 import { FormLayout } from './FormLayout';
-import { FrequencyPicker } from './FrequencyPicker';
 import { IntervalStepper } from './IntervalStepper';
 import { WeekdayPicker } from './WeekdayPicker';
 
@@ -50,7 +50,7 @@ function RecurrenceForm({ task, onSave }) {
       canSave={errorMessage === null}
       onSave={() => onSave(createRule(form))}
     >
-      <FrequencyPicker value={form.freq} onChange={createSetter('freq')} />
+      <SegmentedControl options={FREQUENCIES} value={form.freq} onChange={createSetter('freq')} />
       <View>
         <IntervalStepper
           freq={form.freq}

@@ -8,7 +8,7 @@ import { SignInScreen } from '../auth/SignInScreen';
 import { PaywallScreen } from '../paywall/PaywallScreen';
 import { PlacePickerScreen } from '../places/PlacePickerScreen';
 import { PlacesScreen } from '../places/PlacesScreen';
-import { ProjectScreen } from '../projects/ProjectScreen';
+import { ProjectScreen } from '../project/ProjectScreen';
 import { SearchScreen } from '../search/SearchScreen';
 import { TagsScreen } from '../tags/TagsScreen';
 import { TaskDetailScreen } from '../tasks/TaskDetailScreen';

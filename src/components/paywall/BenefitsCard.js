@@ -1,26 +1,22 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
+import { IconDisc } from '../../ui/IconDisc';
 import { InfinityIcon, SmartphoneIcon, WorkflowIcon } from '../../ui/icons';
-import { createThemedStyles, useColors } from '../../ui/useTheme';
 
 const BENEFITS = [
-  { Icon: InfinityIcon, title: 'Pay once', caption: 'No subscription, ever' },
-  { Icon: SmartphoneIcon, title: 'All your devices', caption: 'One purchase unlocks them all' },
-  { Icon: WorkflowIcon, title: 'Edit everything', caption: 'Projects, tasks and places' },
+  { icon: InfinityIcon, title: 'Pay once', caption: 'No subscription, ever' },
+  { icon: SmartphoneIcon, title: 'All your devices', caption: 'One purchase unlocks them all' },
+  { icon: WorkflowIcon, title: 'Edit everything', caption: 'Projects, tasks and places' },
 ];
 
 export function BenefitsCard() {
-  const colors = useColors();
-  const styles = useStyles();
   return (
     <Card style={styles.card}>
-      {BENEFITS.map(({ Icon, title, caption }) => (
+      {BENEFITS.map(({ icon, title, caption }) => (
         <View key={title} accessible style={styles.benefit}>
-          <View style={styles.iconDisc}>
-            <Icon size={21} color={colors.primary} />
-          </View>
+          <IconDisc icon={icon} size={40} />
           <View style={styles.text}>
             <AppText variant="row">{title}</AppText>
             <AppText variant="caption" color="textMuted">
@@ -33,16 +29,8 @@ export function BenefitsCard() {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { padding: 16, gap: 18 },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  iconDisc: {
-    width: 40,
-    height: 40,
-    borderRadius: 20,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.primarySoft,
-  },
   text: { flex: 1, gap: 1 },
-}));
+});

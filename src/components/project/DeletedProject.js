@@ -14,7 +14,7 @@ export function DeletedProject({ onBack }) {
           title="This project was deleted"
           message="Its tasks were deleted with it."
         >
-          <Button label="Go back" variant="soft" onPress={onBack} />
+          <Button label="Go back" onPress={onBack} />
         </EmptyState>
       </FirstSyncGate>
     </>

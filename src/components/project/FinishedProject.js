@@ -14,7 +14,7 @@ export function FinishedProject({ onShowCompleted, onAddTask }) {
       >
         <Button label="Show them" variant="soft" onPress={onShowCompleted} />
       </EmptyState>
-      <AddButton label="Add task" onPress={() => onAddTask({})} />
+      <AddButton label="Add a task" onPress={() => onAddTask({})} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { IconButton } from '../../ui/IconButton';
 import { EllipsisIcon } from '../../ui/icons';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 import { StackHeader } from '../../ui/StackHeader';
 import { SyncBanner } from '../common/SyncBanner';
 import { FlowchartView } from '../flowchart/FlowchartView';
@@ -16,7 +17,7 @@ import { ProjectListView } from './ProjectListView';
 import { ProjectMenuSheet } from './ProjectMenuSheet';
 import { useProjectFilter } from './useProjectFilter';
 import { useProjectPdf } from './useProjectPdf';
-import { ViewModeSwitch } from './ViewModeSwitch';
+import { VIEW_MODES } from './viewModes';
 
 export function ProjectContent({ projectView, initialFocusTaskId, onBack }) {
   const { project, graph, openCount } = projectView;
@@ -56,7 +57,9 @@ export function ProjectContent({ projectView, initialFocusTaskId, onBack }) {
   return (
     <>
       <StackHeader title={project.name} onBack={onBack}>
-        {hasTasks && <ViewModeSwitch viewMode={viewMode} onChange={changeViewMode} />}
+        {hasTasks && (
+          <SegmentedControl options={VIEW_MODES} value={viewMode} onChange={changeViewMode} />
+        )}
         <IconButton
           icon={EllipsisIcon}
           label="Project menu"

@@ -67,7 +67,7 @@ export function ProjectListView({ projectView, filter, focusTaskId, onAddTask })
           paddingBottom: insets.bottom + ADD_BUTTON_CLEARANCE,
         }}
       />
-      <AddButton label="Add task" onPress={() => onAddTask({})} />
+      <AddButton label="Add a task" onPress={() => onAddTask({})} />
       {menuTask && (
         <TaskMenuSheet task={menuTask} onAddTask={onAddTask} onClose={() => setMenuTaskId(null)} />
       )}

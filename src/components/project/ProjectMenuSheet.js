@@ -15,7 +15,7 @@ import {
   WandSparklesIcon,
 } from '../../ui/icons';
 import { MenuSheet } from '../../ui/MenuSheet';
-import { VIEW_MODES } from './ViewModeSwitch';
+import { VIEW_MODES } from './viewModes';
 
 export function ProjectMenuSheet({
   projectView: { project, graph },

@@ -69,7 +69,7 @@ describe('the screen', () => {
 
   test('keeps quick add open when the first task replaces the empty state', async () => {
     await openProject({ tasks: [] });
-    await pressButton('Add task');
+    await pressButton('Add a task');
 
     await submitQuickAdd('Sand');
 

@@ -84,8 +84,12 @@ export const ProjectCard = memo(function ProjectCard({ projectView, onAction }) 
   const swipeableRef = useRef(null);
   const projectId = projectView.project.id;
 
-  // The list reuses this card for other projects.
-  useLayoutEffect(() => swipeableRef.current?.reset(), [projectId]);
+  // The list reuses this card for other projects. `reset` moves it without an animation, and only
+  // `close` disables the tap gesture that would cancel presses.
+  useLayoutEffect(() => {
+    swipeableRef.current?.reset();
+    swipeableRef.current?.close();
+  }, [projectId]);
 
   function runAction(name) {
     swipeableRef.current.close();

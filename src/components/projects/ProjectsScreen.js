@@ -6,16 +6,13 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { formatCount } from '../../domain/text';
 import { useDialogs } from '../../hooks/useDialogs';
-import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { deleteProject } from '../../store/actions/projectActions';
 import { selectOpenTaskCount, selectProjectViews } from '../../store/selectors/viewSelectors';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { sizes } from '../../ui/theme';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '../common/AddButton';
-import { FirstSyncGate } from '../common/FirstSyncGate';
 import { TabHeader } from '../common/TabHeader';
+import { GettingStarted } from './GettingStarted';
 import { ProjectCard } from './ProjectCard';
 import { ProjectFormSheet } from './ProjectFormSheet';
 import { useProjectCreation } from './useProjectCreation';
@@ -34,7 +31,6 @@ function describeDeletion({ project, taskViewsById: { size: taskCount } }) {
 export function ProjectsScreen() {
   const dispatch = useDispatch();
   const { requestConfirmation } = useDialogs();
-  const { isReadOnly, guardWrite } = useWriteGuard();
   const { openProjectForm, openTemplates, projectCreationSheet } = useProjectCreation();
   const projectViews = useSelector(selectProjectViews);
   const openCount = useSelector(selectOpenTaskCount);
@@ -70,24 +66,13 @@ export function ProjectsScreen() {
           <AddButton label="Add a project" onPress={openProjectForm} />
         </>
       ) : (
-        <FirstSyncGate>
-          <EmptyState
-            title="No projects yet"
-            message="Split a goal into small tasks, link them, and see what comes first."
-          >
-            <Button
-              label="Create a project"
-              isLocked={isReadOnly}
-              onPress={guardWrite(openProjectForm)}
-            />
-            <Button
-              label="Start from a template"
-              variant="plain"
-              isLocked={isReadOnly}
-              onPress={guardWrite(openTemplates)}
-            />
-          </EmptyState>
-        </FirstSyncGate>
+        <GettingStarted
+          title="No projects yet"
+          message="Split a goal into small tasks, link them, and see what comes first."
+          actionLabel="Create a project"
+          onAction={openProjectForm}
+          onTemplatesRequested={openTemplates}
+        />
       )}
       {editedProject && (
         <ProjectFormSheet project={editedProject} onClose={() => setEditedProject(null)} />

@@ -17,7 +17,7 @@ import { useQuickAdd } from './useQuickAdd';
 function Hint({ previousTask }) {
   return (
     <AppText
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       variant="caption"
       color={previousTask ? 'primary' : 'textMuted'}
       numberOfLines={2}

@@ -17,11 +17,11 @@ import {
 import { selectTags } from '../../store/selectors/recordSelectors';
 import { selectTaskTagIds } from '../../store/selectors/tagSelectors';
 import { AppText } from '../../ui/AppText';
-import { CircleCheckIcon, CircleIcon, PlusIcon } from '../../ui/icons';
+import { IconDisc } from '../../ui/IconDisc';
+import { CircleCheckIcon, CircleIcon, PlusIcon, TagIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/ListRow';
 import { TextField } from '../../ui/TextField';
 import { useColors } from '../../ui/useTheme';
-import { TagIconDisc } from './TagIconDisc';
 
 const VALIDATION_SCHEMA = object({ name: tagNameSchema });
 
@@ -33,7 +33,7 @@ function TagOption({ tag, isChecked, ...rowProps }) {
       role="checkbox"
       aria-label={tag.name}
       aria-checked={isChecked}
-      leading={<TagIconDisc color={tag.color} />}
+      leading={<IconDisc icon={TagIcon} size={30} taskColor={tag.color} />}
       label={tag.name}
       trailing={
         <Icon size={24} strokeWidth={1.8} color={isChecked ? colors.primary : colors.edge} />

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { TagPickerForm } from './TagPickerForm';
 
@@ -9,12 +8,11 @@ export function TagPickerSheet({ taskId, onClose }) {
   const [hasUnsavedName, setHasUnsavedName] = useState(false);
   const confirmDiscard = useDiscardGuard(hasUnsavedName, onClose);
   return (
-    <Sheet title="Tags" onClose={onClose} onCloseRequest={confirmDiscard}>
+    <Sheet title="Tags" closeLabel="Done" onClose={onClose} onCloseRequest={confirmDiscard}>
       <TagPickerForm
         taskId={taskId}
         onNameChange={(name) => setHasUnsavedName(name.trim() !== '')}
       />
-      <Button label="Done" onPress={confirmDiscard ?? onClose} />
     </Sheet>
   );
 }

@@ -3,40 +3,22 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { formatCount } from '../../domain/text';
 import { useDialogs } from '../../hooks/useDialogs';
-import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { deleteTag } from '../../store/actions/tagActions';
 import { selectTags } from '../../store/selectors/recordSelectors';
 import { selectTaskCountsByTagId } from '../../store/selectors/tagSelectors';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { PlusIcon, TagIcon } from '../../ui/icons';
+import { TagIcon } from '../../ui/icons';
 import { Screen } from '../../ui/Screen';
 import { StackHeader } from '../../ui/StackHeader';
-import { AddButton } from '../common/AddButton';
-import { FirstSyncGate } from '../common/FirstSyncGate';
+import { RecordList } from '../common/RecordList';
 import { SyncBanner } from '../common/SyncBanner';
 import { TagFormSheet } from './TagFormSheet';
-import { TagList } from './TagList';
+import { TagRow } from './TagRow';
 
-function NoTags({ onCreate }) {
-  const { isReadOnly, guardWrite } = useWriteGuard();
-  return (
-    <FirstSyncGate>
-      <EmptyState
-        icon={TagIcon}
-        title="No tags yet"
-        message="Tag tasks by tool, person or mood, and filter a flowchart down to them."
-      >
-        <Button
-          label="New tag"
-          icon={PlusIcon}
-          isLocked={isReadOnly}
-          onPress={guardWrite(onCreate)}
-        />
-      </EmptyState>
-    </FirstSyncGate>
-  );
-}
+const EMPTY_STATE = {
+  icon: TagIcon,
+  title: 'No tags yet',
+  message: 'Tag tasks by tool, person or mood, and filter a flowchart down to them.',
+};
 
 export function TagsScreen({ navigation }) {
   const dispatch = useDispatch();
@@ -64,14 +46,15 @@ export function TagsScreen({ navigation }) {
     <Screen>
       <StackHeader title="Tags" onBack={() => navigation.goBack()} />
       <SyncBanner />
-      {tags.length === 0 ? (
-        <NoTags onCreate={() => setIsCreating(true)} />
-      ) : (
-        <>
-          <TagList tags={tags} onEdit={(tag) => setEditedTagId(tag.id)} />
-          <AddButton label="New tag" onPress={() => setIsCreating(true)} />
-        </>
-      )}
+      <RecordList
+        records={tags}
+        renderRow={(tag, rowProps) => <TagRow tag={tag} {...rowProps} />}
+        footnote="A project shows the tags of its tasks above the flowchart. Tap one there to filter by it."
+        emptyState={EMPTY_STATE}
+        addLabel="New tag"
+        onAdd={() => setIsCreating(true)}
+        onEdit={(tag) => setEditedTagId(tag.id)}
+      />
       {isCreating && <TagFormSheet onClose={() => setIsCreating(false)} />}
       {editedTag && (
         <TagFormSheet

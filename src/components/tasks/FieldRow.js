@@ -16,12 +16,8 @@ export function FieldRow({ label, value, badge, onPress, ...rowProps }) {
       aria-label={label}
       aria-valuetext={value ?? rowProps.caption}
       value={badge ? undefined : value}
-      trailing={
-        <>
-          {badge}
-          {isReadOnly && <LockIcon size={16} color={colors.edge} />}
-        </>
-      }
+      badge={badge}
+      trailing={isReadOnly && <LockIcon size={16} color={colors.edge} />}
       hasChevron={!isReadOnly}
       onPress={guardWrite(onPress)}
       {...rowProps}

@@ -139,7 +139,12 @@ function CandidateList({ projectView, taskId, relation, onClose }) {
 /** Picks, or creates, a task of the same project that becomes the `relation` of `taskId`. */
 export function LinkPickerSheet(props) {
   return (
-    <Sheet title={TEXTS[props.relation].title} hasOwnList onClose={props.onClose}>
+    <Sheet
+      title={TEXTS[props.relation].title}
+      closeLabel="Cancel"
+      hasOwnList
+      onClose={props.onClose}
+    >
       <CandidateList {...props} />
     </Sheet>
   );

@@ -59,7 +59,7 @@ function LinkRow({ link: { dependencyId, view, isSatisfied }, relation }) {
         caption={isOccurrenceDone ? 'Done for this time' : undefined}
         color={isDone ? 'textMuted' : undefined}
         labelStyle={isDone && styles.doneTitle}
-        trailing={task.dueAt !== null && !isDone && <DueChip dueAt={task.dueAt} />}
+        badge={task.dueAt !== null && !isDone && <DueChip dueAt={task.dueAt} />}
         onPress={() => navigation.navigate('TaskDetail', { taskId: task.id }, { pop: true })}
         style={styles.linkBody}
       />

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { synchronize } from '../../store/actions/appActions';
@@ -7,7 +6,7 @@ import { selectSyncStatus } from '../../store/selectors/accountSelectors';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { CloudOffIcon, TrashIcon } from '../../ui/icons';
-import { useColors } from '../../ui/useTheme';
+import { LoadingState } from '../../ui/LoadingState';
 
 const DELETED_STATE = {
   icon: TrashIcon,
@@ -23,7 +22,6 @@ const UNREACHABLE_STATE = {
 
 /** Stands in for a task that this device does not have. Only a sync can tell whether it exists. */
 export function MissingTask({ onBack }) {
-  const colors = useColors();
   const dispatch = useDispatch();
   const syncStatus = useSelector(selectSyncStatus);
   const [isSearching, setIsSearching] = useState(true);
@@ -33,23 +31,10 @@ export function MissingTask({ onBack }) {
     dispatch(synchronize()).then(() => setIsSearching(false));
   }, [dispatch]);
 
-  if (isSearching && !isUnreachable) {
-    return (
-      <ActivityIndicator
-        aria-label="Looking for the task"
-        size="large"
-        color={colors.primary}
-        style={styles.indicator}
-      />
-    );
-  }
+  if (isSearching && !isUnreachable) return <LoadingState message="Looking for the task…" />;
   return (
     <EmptyState {...(isUnreachable ? UNREACHABLE_STATE : DELETED_STATE)}>
       <Button label="Go back" onPress={onBack} />
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  indicator: { flex: 1 },
-});

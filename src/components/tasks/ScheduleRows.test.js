@@ -85,7 +85,7 @@ describe('Repeat', () => {
   test('the server accepts a rule with every option', async () => {
     const { device, getTask } = await renderTaskDetail(UNDATED_PLAN);
     await pressButton('Repeat');
-    await pressControl('radio', 'Monthly');
+    await pressButton('Monthly');
     await pressControl('switch', 'Hide until it is due');
     await pressControl('switch', 'End on a date');
     await pickDate('Last day', '2027-06-30T00:10');

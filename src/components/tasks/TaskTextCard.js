@@ -55,7 +55,7 @@ export function TaskTextCard({ view: { task, project, color } }) {
         <TitleInput task={task} />
         <NotesInput task={task} />
       </View>
-      <ColorPicker value={color} onChange={setColor} isLocked={isReadOnly} />
+      <ColorPicker value={color} onChange={setColor} isLocked={isReadOnly} style={styles.colors} />
       {task.color !== null && !isReadOnly && (
         <Touchable onPress={() => setColor(null)} style={styles.resetButton}>
           <ColorDot color={project.color} />
@@ -69,13 +69,14 @@ export function TaskTextCard({ view: { task, project, color } }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 8, paddingVertical: 8 },
-  text: { paddingHorizontal: 8 },
+  card: { paddingVertical: 8 },
+  text: { paddingHorizontal: 16 },
+  colors: { paddingHorizontal: 2 },
   notes: { paddingTop: 0 },
   resetButton: {
     minHeight: sizes.touchTarget,
     marginBottom: -8,
-    paddingHorizontal: 8,
+    paddingHorizontal: 16,
     alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',

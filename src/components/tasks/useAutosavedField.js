@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { findValidationError } from '../../domain/validation';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useServices } from '../../hooks/useServices';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { updateTask } from '../../store/actions/taskActions';
@@ -22,7 +22,7 @@ const SAVE_FAILURE_MESSAGE = 'This could not be saved yet.';
 export function useAutosavedField({ task, name, schema, emptyValue = '' }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { requestConfirmation } = useDialogs();
+  const requestDiscard = useDiscardConfirmation();
   const { lifecycle } = useServices();
   const { isReadOnly } = useWriteGuard();
   /** @type {[{ text: string, status: 'pending'|'saved'|'failed' }|null, Function]} */
@@ -52,12 +52,9 @@ export function useAutosavedField({ task, name, schema, emptyValue = '' }) {
     // Each field listens, and the first that holds unsaved text asks for all of them.
     if (saveDraft() || event.defaultPrevented) return;
     event.preventDefault();
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await requestDiscard({
       title: 'Leave without saving?',
       message: `${errorMessage ?? SAVE_FAILURE_MESSAGE} If you leave, what you typed is lost.`,
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
     });
     if (isConfirmed) navigation.dispatch(event.data.action);
   });

@@ -5,22 +5,12 @@ import { useDispatch } from 'react-redux';
 import { TEMPLATES } from '../../domain/templates/templates';
 import { formatCount } from '../../domain/text';
 import { createProjectFromTemplate } from '../../store/actions/planActions';
+import { IconDisc } from '../../ui/IconDisc';
 import { HammerIcon, HouseIcon, PlaneIcon, TruckIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
-import { useColors } from '../../ui/useTheme';
 
 const ICONS = { move: TruckIcon, trip: PlaneIcon, renovation: HammerIcon, routine: HouseIcon };
-
-function TemplateIcon({ template }) {
-  const colors = useColors();
-  const Icon = ICONS[template.id];
-  return (
-    <View style={[styles.tile, { backgroundColor: template.color }]}>
-      <Icon size={22} color={colors.onTaskColor} />
-    </View>
-  );
-}
 
 export function TemplateSheet({ onClose }) {
   const dispatch = useDispatch();
@@ -39,7 +29,7 @@ export function TemplateSheet({ onClose }) {
         {TEMPLATES.map((template) => (
           <ListRow
             key={template.id}
-            leading={<TemplateIcon template={template} />}
+            leading={<IconDisc icon={ICONS[template.id]} size={44} taskColor={template.color} />}
             label={template.name}
             caption={`${template.summary} · ${formatCount(template.tasks.length, 'task')}`}
             hasChevron
@@ -54,5 +44,4 @@ export function TemplateSheet({ onClose }) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 0, paddingVertical: 10 },
-  tile: { width: 46, height: 46, borderRadius: 14, alignItems: 'center', justifyContent: 'center' },
 });

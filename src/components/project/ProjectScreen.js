@@ -3,8 +3,8 @@ import { useSelector } from 'react-redux';
 
 import { selectProjectView } from '../../store/selectors/viewSelectors';
 import { Screen } from '../../ui/Screen';
-import { DeletedProject } from '../project/DeletedProject';
-import { ProjectContent } from '../project/ProjectContent';
+import { DeletedProject } from './DeletedProject';
+import { ProjectContent } from './ProjectContent';
 
 /** Returns a number that changes whenever the route receives new `params`, even equal ones. */
 function useNavigationCount(params) {
