@@ -7,6 +7,7 @@ import { startSession } from '../src/store/actions/sessionActions';
 import { createAppStore } from '../src/store/createAppStore';
 import { selectAccountId } from '../src/store/slices/sessionSlice';
 import { emulatePhoneInputs } from './emulatePhoneInputs';
+import { emulateTextScale } from './emulateTextScale';
 import { DevPanel } from './panel/DevPanel';
 import { createPreviewServices } from './services/createPreviewServices';
 
@@ -15,6 +16,7 @@ async function startPreview({ session, ...options }) {
   const services = await createPreviewServices(options);
   const store = createAppStore(services);
   const navigationRef = createNavigationContainerRef();
+  const setTextScale = emulateTextScale();
 
   store.dispatch(loadApp());
   if (session && selectAccountId(store.getState()) === null) {
@@ -27,7 +29,7 @@ async function startPreview({ session, ...options }) {
       <DevPanel services={services} store={store} />
     </>
   ));
-  globalThis.preview = { services, store, navigation: navigationRef };
+  globalThis.preview = { services, store, navigation: navigationRef, setTextScale };
 }
 
 emulatePhoneInputs();

@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 
 import { startPreviewDriver } from '../../test/helpers/preview';
 import { TIME_ZONE } from '../../test/helpers/preview/phone';
-import { captureScene } from './captureScene';
+import { captureScene, formatDisplayLabel } from './captureScene';
 import { writeContactSheet } from './contactSheet';
 
 const SCENES_DIRECTORY = path.join(__dirname, 'scenes');
@@ -18,18 +18,30 @@ function parseSize(text) {
   return { width: Number(match[1]), height: Number(match[2]) };
 }
 
+function parseTextScale(text) {
+  const textScale = Number(text);
+  if (!(textScale > 0)) throw new Error(`--text-scale must be a positive number, got "${text}".`);
+  return textScale;
+}
+
 function parseOptions() {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
       size: { type: 'string', multiple: true, default: ['390x844', '320x568'] },
       scheme: { type: 'string', multiple: true, default: SCHEMES },
+      'text-scale': { type: 'string', multiple: true, default: ['1'] },
     },
   });
   if (!values.scheme.every((scheme) => SCHEMES.includes(scheme))) {
     throw new Error(`--scheme must be light or dark, got "${values.scheme}".`);
   }
-  return { filters: positionals, sizes: values.size.map(parseSize), schemes: values.scheme };
+  return {
+    filters: positionals,
+    sizes: values.size.map(parseSize),
+    schemes: values.scheme,
+    textScales: values['text-scale'].map(parseTextScale),
+  };
 }
 
 /** Returns the scene files, each with the scenes that a filter selects by file or scene name. */
@@ -46,36 +58,45 @@ async function loadFeatures(filters) {
   return selectedFeatures;
 }
 
-async function captureFeature(driver, { feature, size, schemes }) {
-  const sizeLabel = `${size.width}x${size.height}`;
-  const screenshots = [];
+function reportFailure(scene, size, message) {
+  console.error(`Scene ${scene.name} at ${formatDisplayLabel(size)}: ${message}`);
+  process.exitCode = 1;
+}
+
+async function captureFeature(driver, { feature, size, schemes, textScales }) {
+  const featureScreenshots = [];
   for (const scene of feature.scenes) {
     try {
-      const options = { scene, size, schemes, outputDirectory: OUTPUT_DIRECTORY };
-      screenshots.push(...(await captureScene(driver, options)));
+      const options = { scene, size, schemes, textScales, outputDirectory: OUTPUT_DIRECTORY };
+      const { screenshots, problems } = await captureScene(driver, options);
+      featureScreenshots.push(...screenshots);
+      for (const problem of problems) reportFailure(scene, size, problem);
     } catch (error) {
-      console.error(`Scene ${scene.name} failed at ${sizeLabel}: ${error.message}`);
-      process.exitCode = 1;
+      reportFailure(scene, size, error.message);
     }
   }
-  if (screenshots.length === 0) return;
+  if (featureScreenshots.length === 0) return;
 
-  const filePath = path.join(SHEETS_DIRECTORY, `${feature.name}.${sizeLabel}.png`);
-  await writeContactSheet(driver.browser, { screenshots, width: size.width, filePath });
-  console.log(`${path.relative('.', filePath)}: ${screenshots.length} screenshots`);
+  for (const textScale of textScales) {
+    const screenshots = featureScreenshots.filter((shot) => shot.textScale === textScale);
+    const fileName = `${feature.name}.${formatDisplayLabel(size, textScale)}.png`;
+    const filePath = path.join(SHEETS_DIRECTORY, fileName);
+    await writeContactSheet(driver.browser, { screenshots, width: size.width, filePath });
+    console.log(`${path.relative('.', filePath)}: ${screenshots.length} screenshots`);
+  }
 }
 
 async function captureScreenshots() {
   // Sample due dates are local times, so they are computed in the phone's zone.
   process.env.TZ = TIME_ZONE;
-  const { filters, sizes, schemes } = parseOptions();
+  const { filters, sizes, ...options } = parseOptions();
   const features = await loadFeatures(filters);
   await mkdir(SHEETS_DIRECTORY, { recursive: true });
 
   const driver = await startPreviewDriver();
   try {
     for (const feature of features) {
-      await Promise.all(sizes.map((size) => captureFeature(driver, { feature, size, schemes })));
+      await Promise.all(sizes.map((size) => captureFeature(driver, { ...options, feature, size })));
     }
   } finally {
     await driver.stop();

@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { listAccessibilityProblems } from './accessibilityCheck';
 import { SCENE_NOW } from './sceneTime';
 
 const SETTLE_DURATION_MS = 500;
@@ -12,11 +13,17 @@ function waitForFirstSync(page) {
   );
 }
 
+/** The part of a file name that identifies a screen size and a text scale. */
+export function formatDisplayLabel({ width, height }, textScale = 1) {
+  return textScale === 1 ? `${width}x${height}` : `${width}x${height}-text${textScale}`;
+}
+
 /**
- * Prepares `scene` once on a new phone and account, and photographs it in each colour scheme.
- * A failed scene leaves a picture of where it stopped.
+ * Prepares `scene` once on a new phone and account, and photographs it at each text scale and in
+ * each colour scheme. Returns the screenshots and the scene's accessibility problems. A failed
+ * scene leaves a picture of where it stopped.
  */
-export async function captureScene(driver, { scene, size, schemes, outputDirectory }) {
+export async function captureScene(driver, { scene, size, schemes, textScales, outputDirectory }) {
   const now = scene.now ?? SCENE_NOW;
   const account = await driver.createAccount({ hasSampleData: true, now, ...scene.account });
   const phone = await driver.openPhone({
@@ -25,8 +32,11 @@ export async function captureScene(driver, { scene, size, schemes, outputDirecto
     size,
     colorScheme: schemes[0],
   });
-  const getFilePath = (suffix) =>
-    path.join(outputDirectory, `${scene.name}.${size.width}x${size.height}.${suffix}.png`);
+  const getFilePath = (suffix, textScale) =>
+    path.join(
+      outputDirectory,
+      `${scene.name}.${formatDisplayLabel(size, textScale)}.${suffix}.png`,
+    );
 
   try {
     if (!scene.isSignedOut) await waitForFirstSync(phone.page);
@@ -34,14 +44,20 @@ export async function captureScene(driver, { scene, size, schemes, outputDirecto
       (await scene.prepare?.({ ...phone, account, getEntityId: account.getEntityId })) ?? {};
 
     const screenshots = [];
-    for (const scheme of schemes) {
-      await page.emulateMedia({ colorScheme: scheme });
-      await page.waitForTimeout(screenshots.length ? THEME_CHANGE_DURATION_MS : SETTLE_DURATION_MS);
-      const filePath = getFilePath(scheme);
-      await page.screenshot({ path: filePath });
-      screenshots.push({ filePath, scheme, caption: scene.name });
+    const problems = new Set();
+    for (const textScale of textScales) {
+      // A hosted page has no `preview`, and keeps its text size.
+      await page.evaluate((value) => globalThis.preview?.setTextScale(value), textScale);
+      for (const [index, scheme] of schemes.entries()) {
+        await page.emulateMedia({ colorScheme: scheme });
+        await page.waitForTimeout(index === 0 ? SETTLE_DURATION_MS : THEME_CHANGE_DURATION_MS);
+        const filePath = getFilePath(scheme, textScale);
+        await page.screenshot({ path: filePath });
+        screenshots.push({ filePath, textScale, caption: scene.name });
+      }
+      for (const problem of await listAccessibilityProblems(page)) problems.add(problem);
     }
-    return screenshots;
+    return { screenshots, problems };
   } catch (error) {
     await phone.page.screenshot({ path: getFilePath('failed') });
     throw error;

@@ -1,9 +1,8 @@
-import { subDays } from 'date-fns/subDays';
-
 import { PALETTE } from '../../../src/domain/colors';
 import { createPlanEdits } from '../../sampleData/createSampleEdits';
 import { LONG_TEXT_ACCOUNT } from '../longText';
 import { SCENE_NOW } from '../sceneTime';
+import { EXPIRED_ACCOUNT } from '../trialAccounts';
 
 function createAccount(tasks) {
   const projects = [{ name: 'Garden', color: PALETTE[6].value, tasks }];
@@ -40,8 +39,12 @@ export default [
       await tap(getButton(/Delegated/));
     },
   },
+  {
+    name: 'actual-on-hold',
+    prepare: ({ swipe }) => swipe({ x: 160, y: 480 }, { dy: -400 }),
+  },
   { name: 'actual-long-text', account: LONG_TEXT_ACCOUNT },
-  { name: 'actual-read-only', account: { trialStartedAt: subDays(Date.now(), 15).toISOString() } },
+  { name: 'actual-read-only', account: EXPIRED_ACCOUNT },
   {
     name: 'actual-reorder',
     account: createAccount([

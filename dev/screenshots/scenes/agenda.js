@@ -1,4 +1,5 @@
 import { LONG_TEXT_ACCOUNT } from '../longText';
+import { EXPIRED_ACCOUNT } from '../trialAccounts';
 
 function openAgenda({ navigate }) {
   return navigate('Tabs', { screen: 'Agenda' });
@@ -28,5 +29,6 @@ export default [
     },
   },
   { name: 'agenda-long-text', account: LONG_TEXT_ACCOUNT, prepare: openAgenda },
+  { name: 'agenda-read-only', account: EXPIRED_ACCOUNT, prepare: openAgenda },
   { name: 'agenda-empty', account: { hasSampleData: false }, prepare: openAgenda },
 ];

@@ -35,7 +35,7 @@ export default [
     name: 'dates-repeat-end',
     async prepare(phone) {
       await openSheet(phone, 'Clear the cupboards', 'Repeat');
-      await tapControl(phone, 'radio', 'Monthly');
+      await tapControl(phone, 'button', 'Monthly');
       await tapControl(phone, 'switch', 'End on a date');
     },
   },

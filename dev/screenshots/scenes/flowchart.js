@@ -1,9 +1,8 @@
-import { subDays } from 'date-fns';
-
 import { PALETTE } from '../../../src/domain/colors';
 import { generateTasks } from '../../../test/helpers/generateTasks';
 import { createPlanEdits } from '../../sampleData/createSampleEdits';
 import { SCENE_NOW } from '../sceneTime';
+import { EXPIRED_ACCOUNT } from '../trialAccounts';
 
 const LONG_TITLE =
   'Ask the building management whether the wall between kitchen and hall carries any load';
@@ -79,7 +78,7 @@ export default [
   }),
   createScene('read-only', undefined, {
     focusTitle: 'Measure the walls',
-    account: { trialStartedAt: subDays(Date.now(), 15).toISOString() },
+    account: EXPIRED_ACCOUNT,
   }),
   createScene(
     'unlinked',

@@ -1,9 +1,4 @@
-import { subDays } from 'date-fns/subDays';
-
-const EXPIRED_ACCOUNT = {
-  hasSampleData: false,
-  trialStartedAt: subDays(Date.now(), 15).toISOString(),
-};
+import { EXPIRED_ACCOUNT } from '../trialAccounts';
 
 /**
  * `billing` overrides settings of the store's stand-in, `stalledMethod` names a method of it that

@@ -1,8 +1,7 @@
-import { subDays } from 'date-fns';
-
 import { PALETTE } from '../../../src/domain/colors';
 import { createPlanEdits } from '../../sampleData/createSampleEdits';
 import { SCENE_NOW } from '../sceneTime';
+import { EXPIRED_ACCOUNT } from '../trialAccounts';
 
 const LONG_NAME = 'Restoring the old farmhouse kitchen and the pantry before the family reunion';
 const LONG_TAG = 'Waiting on the heritage office';
@@ -17,8 +16,6 @@ function createAccount(project) {
   };
   return { hasSampleData: false, edits: createPlanEdits(plan, SCENE_NOW) };
 }
-
-const EXPIRED_ACCOUNT = { trialStartedAt: subDays(Date.now(), 15).toISOString() };
 
 function openProject({ navigate, getEntityId }, name = 'New kitchen') {
   return navigate('Project', { projectId: getEntityId(name) });

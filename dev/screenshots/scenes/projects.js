@@ -1,4 +1,5 @@
 import { LONG_TEXT_ACCOUNT } from '../longText';
+import { EXPIRED_ACCOUNT } from '../trialAccounts';
 
 const SWIPE_SETTLE_DURATION = 1000;
 
@@ -16,6 +17,7 @@ export default [
   { name: 'projects-list', prepare: openTab },
   { name: 'projects-empty', account: { hasSampleData: false }, prepare: openTab },
   { name: 'projects-long-text', account: LONG_TEXT_ACCOUNT, prepare: openTab },
+  { name: 'projects-read-only', account: EXPIRED_ACCOUNT, prepare: openTab },
   { name: 'projects-swiped', prepare: swipeFirstProject },
   {
     name: 'projects-delete',

@@ -1,6 +1,5 @@
-import { subDays } from 'date-fns/subDays';
-
 import { openTask } from '../openTask';
+import { EXPIRED_ACCOUNT } from '../trialAccounts';
 
 /** The app reads the permission when it returns to the foreground. */
 function setPermission({ page }, permission) {
@@ -43,7 +42,7 @@ export default [
   },
   {
     name: 'reminders-read-only',
-    account: { trialStartedAt: subDays(Date.now(), 15).toISOString() },
+    account: EXPIRED_ACCOUNT,
     prepare: openSettings,
   },
   {

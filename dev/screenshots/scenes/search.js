@@ -1,8 +1,7 @@
-import { subDays } from 'date-fns';
-
 import { PALETTE } from '../../../src/domain/colors';
 import { createPlanEdits } from '../../sampleData/createSampleEdits';
 import { SCENE_NOW } from '../sceneTime';
+import { EXPIRED_ACCOUNT } from '../trialAccounts';
 
 const LONG_PROJECT = {
   name: 'Restoring the old farmhouse on Schloßstraße before the family reunion in summer',
@@ -31,7 +30,7 @@ export default [
   { name: 'search-nothing-found', prepare: createSearch('submarine') },
   {
     name: 'search-read-only',
-    account: { trialStartedAt: subDays(Date.now(), 15).toISOString() },
+    account: EXPIRED_ACCOUNT,
     prepare: createSearch('the'),
   },
   {

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns/subDays';
+import { createTrialAccount, EXPIRED_ACCOUNT } from '../trialAccounts';
 
 function openSettings({ tap, getByText }) {
   return tap(getByText('Settings'));
@@ -10,13 +10,9 @@ async function tapRow(phone, label) {
   await phone.tap(phone.getButton(label));
 }
 
-function createTrialAccount(elapsedDayCount) {
-  return { trialStartedAt: subDays(Date.now(), elapsedDayCount).toISOString() };
-}
-
 export default [
   { name: 'settings-trial', account: createTrialAccount(5), prepare: openSettings },
-  { name: 'settings-expired', account: createTrialAccount(15), prepare: openSettings },
+  { name: 'settings-expired', account: EXPIRED_ACCOUNT, prepare: openSettings },
   { name: 'settings-purchased', account: { purchased: true }, prepare: openSettings },
   {
     name: 'settings-nothing-to-restore',

@@ -1,8 +1,7 @@
-import { subDays } from 'date-fns';
-
 import { PALETTE } from '../../../src/domain/colors';
 import { createPlanEdits } from '../../sampleData/createSampleEdits';
 import { SCENE_NOW } from '../sceneTime';
+import { EXPIRED_ACCOUNT } from '../trialAccounts';
 
 const LONG_NAMES = ['Waiting on the heritage office', 'W'.repeat(30)];
 
@@ -32,7 +31,7 @@ export default [
   { name: 'tags-empty', account: { hasSampleData: false }, prepare: openTags },
   {
     name: 'tags-read-only',
-    account: { trialStartedAt: subDays(Date.now(), 15).toISOString() },
+    account: EXPIRED_ACCOUNT,
     prepare: openTags,
   },
   {

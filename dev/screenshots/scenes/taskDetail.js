@@ -1,10 +1,9 @@
-import { subDays } from 'date-fns';
-
 import { PALETTE } from '../../../src/domain/colors';
 import { createPlanEdits } from '../../sampleData/createSampleEdits';
 import { LONG_TEXT_ACCOUNT } from '../longText';
 import { openTask } from '../openTask';
 import { SCENE_NOW } from '../sceneTime';
+import { EXPIRED_ACCOUNT } from '../trialAccounts';
 
 const LATE_PREREQUISITE_PROJECT = {
   name: 'Thesis',
@@ -70,7 +69,7 @@ export default [
   },
   {
     name: 'task-detail-read-only',
-    account: { trialStartedAt: subDays(Date.now(), 15).toISOString() },
+    account: EXPIRED_ACCOUNT,
     prepare: (phone) => openTask(phone, 'Get three quotes'),
   },
   {
