@@ -19,7 +19,6 @@ export function PinOverlay({ radius }) {
       {isSet && (
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
           <Circle
-            testID="radius-circle"
             cx="50%"
             cy="50%"
             r={radius}
@@ -46,5 +45,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  pin: { marginBottom: PIN_HEIGHT },
+  pin: { position: 'absolute', bottom: '50%' },
 });

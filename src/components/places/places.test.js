@@ -137,6 +137,12 @@ describe('the permission', () => {
     expect(await screen.findByRole('button', { name: /^Home.*Inactive$/ })).toBeOnTheScreen();
   });
 
+  test("when location is off on the phone, leads to the phone's switch", async () => {
+    const device = await openNewPlace({ access: 'disabled' });
+    await pressButton(/Location is off on this phone/);
+    expect(device.services.location.activationRequestCount).toBe(1);
+  });
+
   test('is shown live in Settings', async () => {
     const { device } = await renderWithShop();
     await openTab('Settings');
