@@ -7,7 +7,9 @@ import { createHistory } from './history';
 import { createSimulatedDevice } from './simulatedDevice';
 import { CLOCK_ERRORS, closeNotice, performAction, runTimers, STEPS } from './steps';
 
-const STEP_COUNT = 160;
+// Later edits would hide a wrong merge, so the devices settle and are checked several times.
+const ROUND_COUNT = 4;
+const STEPS_PER_ROUND = 45;
 // Access tokens expire after 15 minutes, so each one is refreshed during a run.
 const STEP_DURATION = 10_000;
 const MAX_SETTLING_HOP_COUNT = 10_000;
@@ -59,52 +61,66 @@ function createReappearanceCheck(device) {
   };
 }
 
+async function runSteps(context, trace) {
+  const { backend, devices, random } = context;
+  const reappearanceChecks = devices.map(createReappearanceCheck);
+  const reappearedIds = [];
+  devices.forEach(({ services }) => services.connectivity.setOnline(random.drawBoolean(0.6)));
+
+  for (let stepIndex = 0; stepIndex < STEPS_PER_ROUND; stepIndex += 1) {
+    backend.advanceTime(STEP_DURATION);
+    const device = random.drawItem(devices);
+    const stepName = random.drawWeightedKey(STEPS);
+    const detail = await STEPS[stepName].run({ ...context, device });
+    await flushMicrotasks();
+    trace.push([device.name, stepName, detail].join(' ').trim());
+    const isAllowed = stepName === 'undoLatestAction';
+    reappearedIds.push(...reappearanceChecks.flatMap((listIds) => listIds({ isAllowed })));
+  }
+  return reappearedIds;
+}
+
+async function pullOnFreshDevice({ backend, random }) {
+  const device = createSimulatedDevice({ backend, random, pageSize: 1000, clockError: 0 });
+  await settle([device]);
+  device.stop();
+  return device.listRecords();
+}
+
 /**
- * Runs three devices of one account through random edits and faults, lets them settle, and signs in
- * on a fourth. Needs Jest's fake `setTimeout`. Each step is appended to `trace`.
+ * Runs three devices of one account through rounds of random edits and faults. After each round it
+ * lets them settle, and calls `onRoundEnd` with the records of a newly signed-in device. Needs
+ * Jest's fake `setTimeout`. Each step is appended to `trace`.
  */
-export async function runSimulation({ goServer, random, trace }) {
+export async function runSimulation({ goServer, random, trace, onRoundEnd }) {
   const history = createHistory();
   const backend = await createSimulationBackend(goServer, (edits, response) =>
     history.recordPush(edits, response, backend.now()),
   );
-  const createDevice = (options) => createSimulatedDevice({ backend, random, ...options });
   const devices = ['A', 'B', 'C'].map((name) =>
-    createDevice({
+    createSimulatedDevice({
+      backend,
+      random,
       name,
       pageSize: name === 'A' ? 1 : random.drawItem(PAGE_SIZES),
       clockError: random.drawItem(CLOCK_ERRORS),
       hasStableClock: name !== 'C',
     }),
   );
+  const context = { backend, devices, history, random };
   await settle(devices);
   createPlan(
-    { dispatch: (action) => performAction({ device: devices[0], backend, history }, action) },
-    { tasks: ['First', 'Second', 'Third'], links: [['First', 'Second']] },
+    { dispatch: (action) => performAction({ ...context, device: devices[0] }, action) },
+    { tasks: ['First', 'Second', 'Third', 'Fourth'], links: [['First', 'Second']] },
   );
   await settle(devices);
 
-  const reappearanceChecks = devices.map(createReappearanceCheck);
-  const reappearedIds = [];
-  for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
-    backend.advanceTime(STEP_DURATION);
-    const device = random.drawItem(devices);
-    const stepName = random.drawWeightedKey(STEPS);
-    const detail = await STEPS[stepName].run({ device, devices, backend, history, random });
-    await flushMicrotasks();
-    trace.push([stepIndex, device.name, stepName, detail].join(' ').trim());
-    const isAllowed = stepName === 'undoLatestAction';
-    reappearedIds.push(...reappearanceChecks.flatMap((listIds) => listIds({ isAllowed })));
+  for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex += 1) {
+    const reappearedIds = await runSteps(context, trace);
+    await endFaults(devices);
+    const records = await pullOnFreshDevice(context);
+    trace.push(`Settled with ${records.length} records`);
+    onRoundEnd({ devices, records, writes: history.listWrites(), reappearedIds });
   }
-
-  await endFaults(devices);
-  const freshDevice = createDevice({ name: 'fresh', pageSize: 1000, clockError: 0 });
-  await settle([freshDevice]);
-  [...devices, freshDevice].forEach((device) => device.stop());
-  return {
-    devices,
-    records: freshDevice.listRecords(),
-    writes: history.listWrites(),
-    reappearedIds,
-  };
+  devices.forEach((device) => device.stop());
 }

@@ -28,16 +28,7 @@ afterEach(() => {
   if (process.env.TRACE) process.stdout.write(`${trace.join('\n')}\n`);
 });
 
-test.each(SEEDS)('three devices converge and lose nothing with seed %i', async (seed) => {
-  // The jitter of the app's retries.
-  jest.spyOn(Math, 'random').mockImplementation(createRandom(`jitter ${seed}`).drawFraction);
-
-  const { devices, records, writes, reappearedIds } = await runSimulation({
-    goServer,
-    random: createRandom(seed),
-    trace,
-  });
-
+function expectNothingLost({ devices, records, writes, reappearedIds }) {
   expect(listViolations(writes, records)).toEqual([]);
   expect(reappearedIds).toEqual([]);
   for (const device of devices) {
@@ -46,4 +37,13 @@ test.each(SEEDS)('three devices converge and lose nothing with seed %i', async (
     expect(device.listQueuedEdits()).toEqual([]);
     expect(device.listRecords()).toEqual(records);
   }
+}
+
+test.each(SEEDS)('three devices converge and lose nothing with seed %i', async (seed) => {
+  expect.hasAssertions();
+  // The jitter of the app's retries.
+  jest.spyOn(Math, 'random').mockImplementation(createRandom(`jitter ${seed}`).drawFraction);
+
+  const random = createRandom(seed);
+  await runSimulation({ goServer, random, trace, onRoundEnd: expectNothingLost });
 });

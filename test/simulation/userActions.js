@@ -36,19 +36,25 @@ const DAILY_RULE = { freq: 'daily', interval: 1, byWeekday: null, until: null };
 /** Draws the values that an action can use, from the records that `device` shows. */
 export function drawActionInputs(device, random) {
   const records = device.listRecords();
-  const drawRecord = (entityType, isMatch = () => true) =>
-    random.drawItem(records.filter((each) => each.entityType === entityType && isMatch(each)));
-  const project = drawRecord('project');
+
+  // Most draws come from the first `contendedCount` records, so that the devices' edits conflict.
+  function drawRecord(entityType, contendedCount, isMatch = () => true) {
+    const matches = records.filter((each) => each.entityType === entityType && isMatch(each));
+    return random.drawItem(random.drawBoolean(0.8) ? matches.slice(0, contendedCount) : matches);
+  }
+
+  const project = drawRecord('project', 1);
   const isInProject = ({ projectId }) => projectId === project?.id;
-  const task = drawRecord('task', isInProject);
+  const task = drawRecord('task', 2, isInProject);
   const number = random.drawInteger(1000);
   return {
     project,
+    otherProject: drawRecord('project', 2, (each) => each !== project),
     task,
-    otherTask: drawRecord('task', (each) => isInProject(each) && each !== task),
-    link: drawRecord('dependency', isInProject),
-    tag: drawRecord('tag'),
-    place: drawRecord('place'),
+    otherTask: drawRecord('task', 2, (each) => isInProject(each) && each !== task),
+    link: drawRecord('dependency', 2, isInProject),
+    tag: drawRecord('tag', 1),
+    place: drawRecord('place', 1),
     number,
     text: `Text ${random.drawInteger(1e9)} 🧭`,
     color: random.drawItem(PALETTE).value,
@@ -69,9 +75,12 @@ export const USER_ACTIONS = {
     ({ project, text }) => project && updateProject(project.id, { name: text }),
   ),
   duplicateProject: defineAction(1, ({ project }) => project && duplicateProject(project.id)),
-  deleteProject: defineAction(1, ({ project }) => project && deleteProject(project.id)),
+  deleteProject: defineAction(
+    2,
+    ({ project, otherProject }) => otherProject && deleteProject(project.id),
+  ),
   createTask: defineAction(
-    6,
+    8,
     ({ project, text }) => project && createTask({ projectId: project.id, title: text }),
   ),
   insertTask: defineAction(
