@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { SheetLayer } from './SheetLayer';
 import { durations, radii } from './theme';
 import { createThemedStyles } from './useTheme';
 
@@ -38,6 +39,7 @@ export function Sheet({
   const window = useWindowDimensions();
   const animationConfigs = useBottomSheetTimingConfigs({ duration: durations.medium });
   const modalRef = useRef(null);
+  const layerRef = useRef(null);
   const isMountedRef = useRef(false);
   const isGuarded = onCloseRequest !== undefined;
   const requestClose = onCloseRequest ?? onClose;
@@ -48,9 +50,11 @@ export function Sheet({
   });
 
   useEffect(() => {
+    const modal = modalRef.current;
+    const deactivateLayer = () => layerRef.current?.deactivate();
     isMountedRef.current = true;
     Keyboard.dismiss();
-    modalRef.current.present();
+    modal.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       requestCloseRef.current();
       return true;
@@ -58,6 +62,9 @@ export function Sheet({
     return () => {
       isMountedRef.current = false;
       subscription.remove();
+      deactivateLayer();
+      // A modal that unmounts before its first layout would otherwise leave its portal behind.
+      modal.dismiss();
     };
   }, []);
 
@@ -66,7 +73,17 @@ export function Sheet({
     if (isMountedRef.current) onClose();
   }
 
-  // Its identity is stable, because a new function would remount the backdrop on every render.
+  // These two keep their identity, because a new function would remount what it renders.
+  const renderLayer = useCallback(
+    (layerProps) => (
+      <SheetLayer
+        {...layerProps}
+        ref={layerRef}
+        onAccessibilityEscape={() => requestCloseRef.current()}
+      />
+    ),
+    [],
+  );
   const renderBackdrop = useCallback(
     (backdropProps) => (
       <BottomSheetBackdrop
@@ -115,20 +132,17 @@ export function Sheet({
       style={{ marginHorizontal: Math.max(0, (window.width - MAX_WIDTH) / 2) }}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
+      containerComponent={renderLayer}
       backdropComponent={renderBackdrop}
     >
       {hasOwnList ? (
-        <View aria-modal onAccessibilityEscape={requestClose} style={styles.listContent}>
+        <View style={styles.listContent}>
           {heading}
           {children}
         </View>
       ) : (
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            aria-modal
-            onAccessibilityEscape={requestClose}
-            style={[styles.content, { paddingBottom: Math.max(insets.bottom, 16) }]}
-          >
+          <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, 16) }]}>
             {heading}
             {children}
           </View>

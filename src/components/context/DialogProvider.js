@@ -1,12 +1,18 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
 
 import { DialogContext } from '../../hooks/useDialogs';
+import { selectAccountId } from '../../store/slices/sessionSlice';
 import { ChoiceSheet } from '../../ui/ChoiceSheet';
+import { SheetProvider } from '../../ui/SheetLayer';
 
 export function DialogProvider({ children }) {
   const [dialog, setDialog] = useState(null);
   const dialogCountRef = useRef(0);
+  const accountId = useSelector(selectAccountId);
+
+  // A question outlives the screen that asked it, and must not be answered for another account.
+  useEffect(() => () => setDialog(null), [accountId]);
 
   const dialogs = useMemo(() => {
     function requestChoice(sheetProps) {
@@ -30,13 +36,13 @@ export function DialogProvider({ children }) {
     dialog.resolve(value);
   }
 
-  // The modal provider stands inside this context, so that sheets can open dialogs too.
+  // The sheet provider stands inside this context, so that sheets can open dialogs too.
   return (
     <DialogContext value={dialogs}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         {children}
         {dialog && <ChoiceSheet key={dialog.key} {...dialog.sheetProps} onAnswer={handleAnswer} />}
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </DialogContext>
   );
 }
