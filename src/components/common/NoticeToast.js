@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useDispatch, useSelector } from 'react-redux';
@@ -16,7 +17,7 @@ const BOTTOM_CLEARANCE = 68;
 const TOAST_CONFIG = {
   notice: ({ isVisible, props }) => (
     <View aria-hidden={!isVisible} style={[styles.container, !isVisible && styles.hidden]}>
-      <NoticeCard {...props} />
+      {props.message !== undefined && <NoticeCard {...props} />}
     </View>
   ),
 };
@@ -36,7 +37,6 @@ export function NoticeToast() {
     const { id, kind, message, emphasis, heldEditIds, undoDrafts } = notice;
     const closeNotice = () => dispatch(noticeClosed(id));
     Toast.show({
-      type: 'notice',
       onHide: closeNotice,
       props: {
         kind,
@@ -52,13 +52,25 @@ export function NoticeToast() {
     return () => clearTimeout(timer);
   }, [dispatch, notice]);
 
+  const bottomOffset = Math.max(insets.bottom, sizes.screenMargin) + BOTTOM_CLEARANCE;
+
+  // The library avoids the keyboard only on iOS, and an edge-to-edge Android window does not resize.
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      autoHide={false}
-      bottomOffset={Math.max(insets.bottom, sizes.screenMargin) + BOTTOM_CLEARANCE}
-    />
+    <KeyboardStickyView
+      offset={{ opened: bottomOffset - sizes.screenMargin }}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
+      <Toast
+        config={TOAST_CONFIG}
+        // Until the first notice, the default type would mount an unlabelled button off the screen.
+        type="notice"
+        position="bottom"
+        autoHide={false}
+        avoidKeyboard={false}
+        bottomOffset={bottomOffset}
+      />
+    </KeyboardStickyView>
   );
 }
 
