@@ -1,10 +1,13 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { fonts, radii } from './theme';
 import { createThemedStyles, useColors, useIsDark } from './useTheme';
+
+// iOS makes the selection translucent by itself. Android paints the colour as it is, behind the text.
+const SELECTION_ALPHA = Platform.OS === 'android' ? '55' : '';
 
 /** An input without a frame. In a sheet it needs `isInSheet`, so that the sheet avoids the keyboard. */
 export function PlainInput({ label, isInSheet = false, style, ...inputProps }) {
@@ -16,7 +19,9 @@ export function PlainInput({ label, isInSheet = false, style, ...inputProps }) {
       aria-label={label}
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.textMuted}
-      selectionColor={colors.accent}
+      cursorColor={colors.accent}
+      selectionColor={`${colors.accent}${SELECTION_ALPHA}`}
+      selectionHandleColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       style={[{ color: colors.text }, style]}
       {...inputProps}
