@@ -68,6 +68,8 @@ export const NodeCard = memo(function NodeCard({ taskView, isDimmed, colors, now
     <G testID={`node:${title}`} {...(isDimmed && DIMMED_PROPS)}>
       {taskView.state === 'actionable' && !isDimmed && <Glow color={style.fill} />}
       <Rect
+        // iOS keeps a dash pattern whose prop is removed, so a change replaces the native view.
+        key={style.strokeDasharray}
         width={NODE_WIDTH}
         height={NODE_HEIGHT}
         rx={cornerRadius}
