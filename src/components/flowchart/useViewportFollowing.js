@@ -39,10 +39,18 @@ export function useViewportFollowing({
   const store = useStore();
   const insets = useSafeAreaInsets();
   const previousSizeRef = useRef(size);
+  // On a phone a shared value is set asynchronously, so the effects of one commit pass the target on.
+  const targetRef = useRef(null);
+  const readTarget = () => targetRef.current ?? viewport.readDestination();
+
+  function animateTo(target) {
+    targetRef.current = target;
+    viewport.animateTo(target);
+  }
 
   function revealNode(node, coveredHeight) {
     const area = getClearArea(size, insets, coveredHeight);
-    viewport.animateTo(revealRectangle(viewport.readDestination(), node, area));
+    animateTo(revealRectangle(readTarget(), node, area));
   }
 
   const revealSelectedNode = useEffectEvent(() => {
@@ -59,8 +67,8 @@ export function useViewportFollowing({
     const matchingNodes = scene.nodes.filter(({ taskId }) =>
       matchesTagFilter(scene.graph.tasksById.get(taskId), tagIds),
     );
-    const node = findNodeToRecover(matchingNodes, viewport.readDestination(), size);
-    if (node) viewport.animateTo(frameTasks(scene, [node.taskId], clearArea));
+    const node = findNodeToRecover(matchingNodes, readTarget(), size);
+    if (node) animateTo(frameTasks(scene, [node.taskId], clearArea));
   });
 
   useEffect(() => {
@@ -72,10 +80,14 @@ export function useViewportFollowing({
     // A change of the height alone is a banner above the canvas, which must not push the nodes.
     const yChange = widthChange === 0 ? heightChange : heightChange / 2;
     const { x, y, scale } = viewport.readDestination();
-    viewport.jumpTo({ x: x + widthChange / 2, y: y + yChange, scale });
+    targetRef.current = { x: x + widthChange / 2, y: y + yChange, scale };
+    viewport.jumpTo(targetRef.current);
   }, [viewport, size]);
 
   useEffect(() => recoverEmptyViewport(), [scene.revision, tagIds]);
   useEffect(() => revealSelectedNode(), [selectedTaskId, sheetHeight, size]);
   useEffect(() => revealAddedNode(), [scene.layout]);
+  useEffect(() => {
+    targetRef.current = null;
+  });
 }
