@@ -3,7 +3,6 @@ import { createPlan } from '../../../test/helpers/plan';
 import releasedBackup from '../../domain/backup/version1.fixture.json';
 import { selectQueuedEditCount } from '../selectors/accountSelectors';
 import { selectPlaces, selectProjects, selectTags } from '../selectors/recordSelectors';
-import { connectivityChanged } from '../slices/environmentSlice';
 import { selectNotice } from '../slices/noticeSlice';
 import { exportBackup, importBackup, pickBackup } from './backupActions';
 import { createTasks } from './taskActions';
@@ -61,7 +60,7 @@ test('a second import adds new projects and reuses tags and places', async () =>
 
 test('an account of 10,000 tasks exports and imports as the same plan', async () => {
   const [source, target] = [await createDevice(), await createDevice()];
-  [source, target].forEach((device) => device.dispatch(connectivityChanged(false)));
+  [source, target].forEach((device) => device.services.connectivity.setOnline(false));
   for (const name of ['North', 'East', 'South', 'West']) {
     const tasks = Array.from({ length: 2500 }, (_, index) => ({ title: `${name} ${index}` }));
     const dependencies = tasks.slice(1).map((_, index) => ({ from: index >> 1, to: index + 1 }));
@@ -76,11 +75,11 @@ test('an account of 10,000 tasks exports and imports as the same plan', async ()
 });
 
 test.each([
-  ['truncated', BACKUP_TEXT.slice(0, 200), 'not valid JSON'],
+  ['that is truncated', BACKUP_TEXT.slice(0, 200), 'not valid JSON'],
   ['from another app', '{"tasks": []}', 'not a Thenly backup'],
-  ['null', 'null', 'not a Thenly backup'],
-  ['newer', editBackup((backup) => (backup.version = 2)), 'newer version'],
-  ['oversized', BACKUP_TEXT + ' '.repeat(20 * 1024 * 1024), 'limit of 20 MB'],
+  ['that holds null', 'null', 'not a Thenly backup'],
+  ['of a newer version', editBackup((backup) => (backup.version = 2)), 'newer version'],
+  ['above the size limit', BACKUP_TEXT + ' '.repeat(20 * 1024 * 1024), 'limit of 20 MB'],
   ['without projects', editBackup((backup) => delete backup.projects), 'invalid “projects”'],
   [
     'with an impossible date',
@@ -104,9 +103,9 @@ test.each([
     editBackup((_, { tasks }) => tasks.push(...Array(5000).fill({ title: 'Task' }))),
     'up to 5,000 tasks',
   ],
-])('a file that is %s is explained and changes nothing', async (_name, text, expectedCause) => {
+])('a file %s is explained and changes nothing', async (_name, text, expectedCause) => {
   const device = await createDevice();
-  device.dispatch(connectivityChanged(false));
+  device.services.connectivity.setOnline(false);
 
   await importText(device, text);
 
