@@ -20,6 +20,8 @@ const TABS = [
   { name: 'Settings', component: SettingsScreen, Icon: SettingsIcon },
 ];
 
+// No `freezeOnBlur`: after quick tab switches it can freeze a screen before the native side has
+// deactivated it, and that screen then stays on top (react-native-screens#4518).
 export function TabNavigator() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -27,7 +29,6 @@ export function TabNavigator() {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        freezeOnBlur: true,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 14 },
