@@ -244,8 +244,6 @@ components:
         fields:
           type: object
           additionalProperties: true
-          x-go-type: json.RawMessage
-          x-go-type-import: { path: encoding/json }
           description: >
             Checked per edit against the entity's schema, whose `readOnly` properties are refused.
             `create` carries every other property. `update` carries any of them, except those marked

@@ -16,7 +16,7 @@ CREATE TABLE projects (
 CREATE INDEX ON projects (owner_id, version);
 
 CREATE TABLE tasks (
-	owner_id         uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+	owner_id         uuid NOT NULL,
 	id               uuid NOT NULL,
 	version          bigint NOT NULL,
 	field_timestamps jsonb NOT NULL,
@@ -43,7 +43,7 @@ CREATE INDEX ON tasks (owner_id, version);
 CREATE INDEX ON tasks (project_id);
 
 CREATE TABLE dependencies (
-	owner_id         uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+	owner_id         uuid NOT NULL,
 	id               uuid NOT NULL,
 	version          bigint NOT NULL,
 	field_timestamps jsonb NOT NULL,
@@ -83,7 +83,7 @@ CREATE TABLE places (
 CREATE INDEX ON places (owner_id, version);
 
 CREATE TABLE tombstones (
-	owner_id    uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+	owner_id    uuid NOT NULL,
 	entity_id   uuid NOT NULL,
 	entity_type text NOT NULL,
 	version     bigint NOT NULL,
@@ -92,8 +92,21 @@ CREATE TABLE tombstones (
 CREATE INDEX ON tombstones (owner_id, version);
 
 CREATE TABLE applied_edits (
-	owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-	id       uuid NOT NULL,
+	owner_id   uuid NOT NULL,
+	id         uuid NOT NULL,
+	applied_at timestamptz NOT NULL DEFAULT now(),
 	PRIMARY KEY (owner_id, id)
 );
+
+-- A foreign key runs a query for each inserted row, and these tables take rows in bulk. Their
+-- writers hold the owner's row lock, so the owner exists, and only the cascade is needed.
+CREATE FUNCTION delete_owned_rows() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+	EXECUTE format('DELETE FROM %I.%I WHERE owner_id = %L', TG_TABLE_SCHEMA, TG_ARGV[0], OLD.id);
+	RETURN NULL;
+END $$;
+CREATE TRIGGER delete_tasks AFTER DELETE ON users FOR EACH ROW EXECUTE FUNCTION delete_owned_rows('tasks');
+CREATE TRIGGER delete_dependencies AFTER DELETE ON users FOR EACH ROW EXECUTE FUNCTION delete_owned_rows('dependencies');
+CREATE TRIGGER delete_tombstones AFTER DELETE ON users FOR EACH ROW EXECUTE FUNCTION delete_owned_rows('tombstones');
+CREATE TRIGGER delete_applied_edits AFTER DELETE ON users FOR EACH ROW EXECUTE FUNCTION delete_owned_rows('applied_edits');
 `)

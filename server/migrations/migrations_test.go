@@ -35,6 +35,8 @@ func TestDeletingAUserReachesEveryTableOfUserData(t *testing.T) {
 		SELECT relname FROM pg_class
 		WHERE relnamespace = current_schema()::regnamespace AND relkind = 'r' AND NOT EXISTS (
 			SELECT FROM pg_constraint
-			WHERE conrelid = pg_class.oid AND confrelid = 'users'::regclass AND confdeltype IN ('c', 'n'))`).Scan(&actual).Error)
+			WHERE conrelid = pg_class.oid AND confrelid = 'users'::regclass AND confdeltype IN ('c', 'n')
+		) AND NOT EXISTS (
+			SELECT FROM pg_trigger WHERE tgrelid = 'users'::regclass AND tgname = 'delete_' || relname)`).Scan(&actual).Error)
 	assert.ElementsMatch(t, []string{"users", "email_verifications", "migrations"}, actual)
 }

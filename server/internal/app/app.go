@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"net/url"
 
 	"github.com/gin-gonic/gin"
 	"github.com/redis/go-redis/v9"
@@ -15,12 +16,8 @@ import (
 	"thenly/server/internal/clock"
 	"thenly/server/internal/config"
 	"thenly/server/internal/database"
-	"thenly/server/internal/httpapi"
-	"thenly/server/internal/jobs"
 	"thenly/server/internal/mail"
-	"thenly/server/internal/pages"
 	"thenly/server/internal/purchase"
-	"thenly/server/internal/ratelimit"
 	"thenly/server/migrations"
 )
 
@@ -42,7 +39,6 @@ type App struct {
 	Config config.Config
 	DB     *gorm.DB
 	Redis  *redis.Client
-	Jobs   *jobs.Runner
 	Auth   *auth.Service
 	Router *gin.Engine
 
@@ -53,6 +49,10 @@ type App struct {
 // New migrates the database and wires the instance. Redis need not be reachable.
 func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*App, error) {
 	redisOptions, err := redis.ParseURL(cfg.RedisURL)
+	if _, isURLError := errors.AsType[*url.Error](err); isURLError {
+		// Its text quotes the URL, with the password.
+		err = errors.New("not a valid URL")
+	}
 	if err != nil {
 		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
 	}
@@ -74,39 +74,6 @@ func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*Ap
 // Close releases the connection pools. Call it after Serve has returned.
 func (a *App) Close() error {
 	return errors.Join(a.Redis.Close(), database.Close(a.DB))
-}
-
-func (a *App) wireServices() error {
-	a.Jobs = jobs.NewRunner(a.Redis, a.Config.RedisPrefix, a.Logger)
-	a.workers = append(a.workers, a.Jobs.Run)
-
-	syncHandler, publisher, err := a.wireSync()
-	if err != nil {
-		return err
-	}
-	if err := a.wireAccounts(publisher); err != nil {
-		return err
-	}
-	purchaseHandler, err := a.wirePurchases(publisher)
-	if err != nil {
-		return err
-	}
-	limiter := ratelimit.NewLimiter(a.Redis, a.Config.RedisPrefix, a.Config.RateLimitFactor, a.Logger)
-	a.Router, err = httpapi.NewRouter(httpapi.Options{
-		Logger:         a.Logger,
-		CORSOrigins:    a.Config.CORSOrigins,
-		TrustedProxies: a.Config.TrustedProxies,
-		DB:             a.DB,
-		Auth:           a.Auth,
-		Limiter:        limiter,
-		Sync:           syncHandler,
-		Purchases:      purchaseHandler,
-	})
-	if err != nil {
-		return err
-	}
-	(&pages.Handler{Auth: a.Auth, Limiter: limiter, RedirectURIs: a.Config.RedirectURIs}).RegisterRoutes(a.Router)
-	return nil
 }
 
 // Gin's debug mode, its default, prints unstructured lines to standard output.

@@ -17,6 +17,7 @@ const (
 	requestTimeout    = time.Minute
 	idleTimeout       = 2 * time.Minute
 	shutdownTimeout   = 15 * time.Second
+	maxHeaderBytes    = 32 << 10
 )
 
 // ListenAndServe calls Serve on the configured address.
@@ -37,6 +38,7 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 		ReadTimeout:       requestTimeout,
 		WriteTimeout:      requestTimeout,
 		IdleTimeout:       idleTimeout,
+		MaxHeaderBytes:    maxHeaderBytes,
 		ErrorLog:          slog.NewLogLogger(a.Logger.Handler(), slog.LevelWarn),
 	}
 	workerCtx, stopWorkers := context.WithCancel(context.WithoutCancel(ctx))

@@ -24,6 +24,9 @@ import (
 	"thenly/server/internal/testenv"
 )
 
+// instanceSemaphore keeps parallel tests within PostgreSQL's connection limit, whatever the core count.
+var instanceSemaphore = make(chan struct{}, 4)
+
 // Server is a running instance.
 type Server struct {
 	*app.App
@@ -46,16 +49,21 @@ func WithFailingRedis(t testing.TB) Option {
 	return func(cfg *config.Config, _ *app.Dependencies) { cfg.RedisURL = testenv.StartFailingRedis(t) }
 }
 
-// Start runs an instance on a new schema and Redis prefix.
+// Start runs an instance on a new schema and Redis prefix. Call it once per test.
 func Start(t testing.TB, options ...Option) *Server {
 	t.Helper()
+	instanceSemaphore <- struct{}{}
+	t.Cleanup(func() { <-instanceSemaphore })
 	_, prefix := testenv.OpenRedis(t)
 	cfg, err := config.Load(map[string]string{
 		"DATABASE_URL":       testenv.CreateSchema(t),
 		"DATABASE_POOL_SIZE": strconv.Itoa(testenv.PoolSize),
 		"REDIS_URL":          testenv.GetRedisURL(),
 		"REDIS_PREFIX":       prefix,
-		"JWT_SECRET":         "a-test-secret-of-at-least-32-bytes",
+		// A poll must not make up for an event that a test expects.
+		"SOCKET_PING_INTERVAL": "1h",
+		"SOCKET_TIMEOUT":       "2h",
+		"JWT_SECRET":           "a-test-secret-of-at-least-32-bytes",
 	})
 	require.NoError(t, err)
 	return startInstance(t, cfg, &clocktest.Clock{}, &mailtest.Inbox{}, options)

@@ -1,6 +1,7 @@
 package auth
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
 	"net/mail"
@@ -61,14 +62,16 @@ func (s *Service) HashPassword(password string) (string, error) {
 	return string(hash), nil
 }
 
-// comparePassword takes as long for an empty hash, which is an unknown account, as for a real one.
-func (s *Service) comparePassword(hash, password string) bool {
+// comparePassword does the same work for an empty hash, which is an unknown account, as for a real one.
+func (s *Service) comparePassword(hash, password string) error {
 	if len(password) > MaxPasswordBytes {
-		return false
+		return ErrPasswordTooLong
 	}
-	if hash == "" {
-		_, _ = bcrypt.GenerateFromPassword([]byte(password), s.PasswordCost)
-		return false
-	}
-	return bcrypt.CompareHashAndPassword([]byte(hash), []byte(password)) == nil
+	return bcrypt.CompareHashAndPassword([]byte(cmp.Or(hash, s.formatUnmatchableHash())), []byte(password))
+}
+
+// formatUnmatchableHash returns a well-formed hash whose salt and digest are all zero bits.
+func (s *Service) formatUnmatchableHash() string {
+	const saltAndDigestLength = 53
+	return fmt.Sprintf("$2a$%02d$%s", s.PasswordCost, strings.Repeat(".", saltAndDigestLength))
 }

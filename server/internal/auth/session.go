@@ -69,23 +69,23 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (Princip
 	if !isValid {
 		return Principal{}, ErrUnauthorized
 	}
-	isActive, err := s.IsSessionActive(ctx, principal.SessionID)
-	if err != nil {
+	if err := s.CheckPrincipal(ctx, principal); err != nil {
 		return Principal{}, err
-	}
-	if !isActive {
-		return Principal{}, ErrUnauthorized
 	}
 	return principal, nil
 }
 
-// IsSessionActive reports whether the session has not been ended.
-func (s *Service) IsSessionActive(ctx context.Context, sessionID uuid.UUID) (isActive bool, err error) {
-	err = s.DB.WithContext(ctx).Raw("SELECT EXISTS (SELECT FROM sessions WHERE id = ?)", sessionID).Row().Scan(&isActive)
+// CheckPrincipal returns ErrUnauthorized once the principal's token has expired or its session has ended.
+func (s *Service) CheckPrincipal(ctx context.Context, principal Principal) error {
+	var isActive bool
+	err := s.DB.WithContext(ctx).Raw("SELECT EXISTS (SELECT FROM sessions WHERE id = ?)", principal.SessionID).Row().Scan(&isActive)
 	if err != nil {
-		return false, fmt.Errorf("read session %s: %w", sessionID, err)
+		return fmt.Errorf("read session %s: %w", principal.SessionID, err)
 	}
-	return isActive, nil
+	if !isActive || !s.Clock.Now().Before(principal.ExpiresAt) {
+		return ErrUnauthorized
+	}
+	return nil
 }
 
 // RefreshSession rotates the refresh token. The previous token stays valid until its successor is

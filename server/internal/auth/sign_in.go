@@ -19,7 +19,7 @@ func (s *Service) SignIn(ctx context.Context, email, password string, client Cli
 	if err := s.DB.WithContext(ctx).Limit(1).Find(&user, "email = ?", email).Error; err != nil {
 		return "", fmt.Errorf("find user by email: %w", err)
 	}
-	if !s.comparePassword(user.PasswordHash, password) {
+	if s.comparePassword(user.PasswordHash, password) != nil {
 		return "", ErrInvalidCredentials
 	}
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {

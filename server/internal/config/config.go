@@ -9,6 +9,7 @@ import (
 	"net/url"
 	"strconv"
 	"strings"
+	"time"
 )
 
 // minSecretBytes is the key size that RFC 7518 requires for HS256.
@@ -16,18 +17,20 @@ const minSecretBytes = 32
 
 // Config holds the settings that every entry point needs.
 type Config struct {
-	Host             string     `env:"HOST"`
-	Port             uint16     `env:"PORT" envDefault:"8080"`
-	DatabaseURL      string     `env:"DATABASE_URL,notEmpty"`
-	DatabasePoolSize int        `env:"DATABASE_POOL_SIZE" envDefault:"20"`
-	RedisURL         string     `env:"REDIS_URL,notEmpty"`
-	RedisPrefix      string     `env:"REDIS_PREFIX" envDefault:"thenly"`
-	JWTSecret        string     `env:"JWT_SECRET,notEmpty"`
-	RedirectURIs     []string   `env:"REDIRECT_URIS" envDefault:"app.thenly:/auth"`
-	CORSOrigins      []string   `env:"CORS_ORIGINS"`
-	TrustedProxies   []string   `env:"TRUSTED_PROXIES"`
-	RateLimitFactor  int        `env:"RATE_LIMIT_FACTOR" envDefault:"1"`
-	LogLevel         slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	Host               string        `env:"HOST"`
+	Port               uint16        `env:"PORT" envDefault:"8080"`
+	DatabaseURL        string        `env:"DATABASE_URL,notEmpty"`
+	DatabasePoolSize   int           `env:"DATABASE_POOL_SIZE" envDefault:"20"`
+	RedisURL           string        `env:"REDIS_URL,notEmpty"`
+	RedisPrefix        string        `env:"REDIS_PREFIX" envDefault:"thenly"`
+	JWTSecret          string        `env:"JWT_SECRET,notEmpty"`
+	RedirectURIs       []string      `env:"REDIRECT_URIS" envDefault:"app.thenly:/auth"`
+	CORSOrigins        []string      `env:"CORS_ORIGINS"`
+	TrustedProxies     []string      `env:"TRUSTED_PROXIES"`
+	RateLimitFactor    int           `env:"RATE_LIMIT_FACTOR" envDefault:"1"`
+	SocketPingInterval time.Duration `env:"SOCKET_PING_INTERVAL" envDefault:"25s"`
+	SocketTimeout      time.Duration `env:"SOCKET_TIMEOUT" envDefault:"60s"`
+	LogLevel           slog.Level    `env:"LOG_LEVEL" envDefault:"info"`
 }
 
 // Load parses and validates the settings in environment.
@@ -59,6 +62,9 @@ func (c Config) validate() error {
 	}
 	if c.RateLimitFactor < 1 {
 		errs = append(errs, fmt.Errorf("RATE_LIMIT_FACTOR is %d, expected at least 1", c.RateLimitFactor))
+	}
+	if c.SocketPingInterval <= 0 || c.SocketPingInterval >= c.SocketTimeout {
+		errs = append(errs, fmt.Errorf("SOCKET_PING_INTERVAL is %s, expected above 0 and below SOCKET_TIMEOUT, %s", c.SocketPingInterval, c.SocketTimeout))
 	}
 	for _, uri := range c.RedirectURIs {
 		if parsed, err := url.Parse(uri); err != nil || !parsed.IsAbs() || strings.ContainsAny(uri, "?#") {

@@ -46,6 +46,8 @@ func TestLoadNamesTheInvalidSetting(t *testing.T) {
 		{"DATABASE_POOL_SIZE", "0"},
 		{"DATABASE_POOL_SIZE", "many"},
 		{"RATE_LIMIT_FACTOR", "0"},
+		{"SOCKET_PING_INTERVAL", "0s"},
+		{"SOCKET_TIMEOUT", "25s"},
 		{"REDIRECT_URIS", "/auth"},
 		{"REDIRECT_URIS", "app.thenly:/auth?next=1"},
 	} {

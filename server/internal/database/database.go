@@ -8,6 +8,9 @@ import (
 	"log/slog"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 )
@@ -16,7 +19,13 @@ const connectionLifetime = time.Hour
 
 // Open connects to databaseURL with at most poolSize connections.
 func Open(ctx context.Context, databaseURL string, poolSize int, logger *slog.Logger) (*gorm.DB, error) {
-	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
+	dialector := postgres.New(postgres.Config{
+		DSN:          databaseURL,
+		OptionOpenDB: []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(sendUUIDsAsText)},
+	})
+	db, err := gorm.Open(dialector, &gorm.Config{
+		// A prepared SELECT * fails once a migration has added a column to its table.
+		QueryFields:            true,
 		SkipDefaultTransaction: true,
 		DisableAutomaticPing:   true,
 		Logger:                 newQueryLogger(logger),
@@ -35,6 +44,14 @@ func Open(ctx context.Context, databaseURL string, poolSize int, logger *slog.Lo
 		return nil, errors.Join(fmt.Errorf("connect to PostgreSQL at DATABASE_URL: %w", err), pool.Close())
 	}
 	return db, nil
+}
+
+// sendUUIDsAsText suits uuid.UUID, whose driver value is a string. For the binary format, pgx first
+// fails to encode that string and then parses it, for every parameter.
+func sendUUIDsAsText(_ context.Context, connection *pgx.Conn) error {
+	codec := &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}}
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: codec})
+	return nil
 }
 
 // Close closes the pool behind db.

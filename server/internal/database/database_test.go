@@ -34,6 +34,7 @@ func TestOpenLogsFailedStatementsWithoutParameters(t *testing.T) {
 	defer func() { require.NoError(t, database.Close(db)) }()
 
 	require.Error(t, db.Exec("DELETE FROM missing_table WHERE title = ?", "private title").Error)
+	require.Error(t, db.Raw("SELECT 1 FROM missing_table WHERE title = ?", "private title").Scan(new(int)).Error)
 	assert.Contains(t, output.String(), "missing_table")
 	assert.NotContains(t, output.String(), "private title")
 }

@@ -33,3 +33,8 @@ func (l queryLogger) Trace(ctx context.Context, startTime time.Time, describe fu
 func (queryLogger) ParamsFilter(_ context.Context, sql string, _ ...any) (string, []any) {
 	return sql, nil
 }
+
+// GORM's Scan formats its statement with a logger of its own, which has this filter.
+func init() {
+	gormlogger.RecorderParamsFilter = queryLogger{}.ParamsFilter
+}

@@ -74,8 +74,9 @@ func (b *batch) takeNextVersion() int64 {
 
 // putFields changes a new or existing entity, under the user's next version.
 func (b *batch) putFields(key entityKey, entity *entityState, values fieldValues) {
+	columnNames := b.schemas[key.entityType].columnNames
 	for name, value := range values {
-		entity.setColumn(b.schemas[key.entityType].columnNames[name], value)
+		entity.setColumn(columnNames[name], value)
 	}
 	entity.setColumn("field_timestamps", entity.FieldTimestamps)
 	entity.setColumn("version", b.takeNextVersion())

@@ -30,6 +30,7 @@ func (d *device) pushConcurrently(t *testing.T, edits ...api.Edit) []int {
 }
 
 func TestPullReadsOneSnapshot(t *testing.T) {
+	t.Parallel()
 	d := newDevice(t, apptest.Start(t))
 	expected := d.pull(t, 0)
 	db := testenv.Connect(t, d.server.Config.DatabaseURL)
@@ -53,6 +54,7 @@ func TestPullReadsOneSnapshot(t *testing.T) {
 }
 
 func TestConcurrentPushesGetDistinctVersions(t *testing.T) {
+	t.Parallel()
 	d := newDevice(t, apptest.Start(t))
 	cursor := d.pull(t, 0).Cursor
 	// More requests than PostgreSQL's default of 100 connections, so the pool must be bounded.
@@ -66,6 +68,7 @@ func TestConcurrentPushesGetDistinctVersions(t *testing.T) {
 }
 
 func TestConcurrentOppositeLinksLeaveOne(t *testing.T) {
+	t.Parallel()
 	d := newDevice(t, apptest.Start(t))
 	for range 10 {
 		task := d.createTask(nil)
@@ -78,6 +81,7 @@ func TestConcurrentOppositeLinksLeaveOne(t *testing.T) {
 }
 
 func TestConcurrentRetriesApplyOnce(t *testing.T) {
+	t.Parallel()
 	d := newDevice(t, apptest.Start(t))
 	cursor := d.pull(t, 0).Cursor
 	edit := synctest.Update(d.task, synctest.Fields{"title": "Renamed"})
@@ -89,6 +93,7 @@ func TestConcurrentRetriesApplyOnce(t *testing.T) {
 }
 
 func TestPushMergesEditsOfOneRow(t *testing.T) {
+	t.Parallel()
 	d := newDevice(t, apptest.Start(t))
 	task := d.createTask(nil)
 	rename := synctest.Update(task, synctest.Fields{"title": "Renamed"})

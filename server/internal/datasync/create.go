@@ -13,6 +13,9 @@ const (
 	maxTasksPerAccount        = 100_000
 )
 
+// maxBookkeepingColumnCount is the most columns that a row has beside its writable fields.
+const maxBookkeepingColumnCount = 6
+
 func (b *batch) createEntity(key entityKey, edit pendingEdit) (err error) {
 	created := &entityState{
 		ID:              key.id,
@@ -21,8 +24,10 @@ func (b *batch) createEntity(key entityKey, edit pendingEdit) (err error) {
 		FromTaskID:      edit.values.getID("fromTaskId"),
 		ToTaskID:        edit.values.getID("toTaskId"),
 		isNew:           true,
-		changes:         columnValues{"owner_id": b.user.ID, "id": key.id},
+		changes:         make(columnValues, len(edit.values)+maxBookkeepingColumnCount),
 	}
+	created.setColumn("owner_id", b.user.ID)
+	created.setColumn("id", key.id)
 	isAdded := true
 	switch key.entityType {
 	case api.EntityTypeProject:

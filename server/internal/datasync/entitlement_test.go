@@ -25,6 +25,7 @@ func (d *device) setTrialAge(t *testing.T, age time.Duration, purchased bool) ti
 }
 
 func TestPushChecksEntitlement(t *testing.T) {
+	t.Parallel()
 	d := newDevice(t, apptest.Start(t))
 	testCases := []struct {
 		name           string
@@ -52,6 +53,7 @@ func TestPushChecksEntitlement(t *testing.T) {
 }
 
 func TestAppliedBatchIsAcceptedAfterTheTrial(t *testing.T) {
+	t.Parallel()
 	d := newDevice(t, apptest.Start(t))
 	d.setTrialAge(t, 30*day, false)
 
@@ -59,6 +61,7 @@ func TestAppliedBatchIsAcceptedAfterTheTrial(t *testing.T) {
 }
 
 func TestRefusedBatchIsAppliedAfterPurchase(t *testing.T) {
+	t.Parallel()
 	d := newDevice(t, apptest.Start(t))
 	edit := synctest.CreateProject()
 	d.setTrialAge(t, 30*day, false)

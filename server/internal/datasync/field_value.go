@@ -14,10 +14,7 @@ import (
 	"thenly/server/internal/model"
 )
 
-const (
-	anchorLayout        = "2006-01-02T15:04"
-	canonicalUUIDLength = 36
-)
+const anchorLayout = "2006-01-02T15:04"
 
 // fieldLabels holds the words that messages use for the fields.
 var fieldLabels = map[string]string{
@@ -90,7 +87,7 @@ func convertValue(name string, schema *openapi3.Schema, value any) (converted an
 
 func parseID(text string) (uuid.UUID, bool) {
 	id, err := uuid.Parse(text)
-	return id, err == nil && len(text) == canonicalUUIDLength
+	return id, err == nil
 }
 
 func parseIDs(values []any) (model.UUIDArray, bool) {

@@ -1,7 +1,6 @@
 package datasync
 
 import (
-	"encoding/json"
 	"maps"
 	"slices"
 
@@ -27,6 +26,8 @@ type entitySchema struct {
 	// properties holds the fields that each operation may carry.
 	properties  map[api.EditOperation]openapi3.Schemas
 	columnNames map[string]string
+	// fieldNames is sorted, so that an edit with several invalid fields always gets the same message.
+	fieldNames []string
 }
 
 var schemaNames = map[api.EntityType]string{
@@ -55,6 +56,7 @@ func buildEntitySchemas(spec *openapi3.T) map[api.EntityType]entitySchema {
 		schemas[entityType] = entitySchema{
 			properties:  map[api.EditOperation]openapi3.Schemas{api.EditOperationCreate: creatable, api.EditOperationUpdate: updatable},
 			columnNames: columnNames,
+			fieldNames:  slices.Sorted(maps.Keys(creatable)),
 		}
 	}
 	return schemas
@@ -65,23 +67,26 @@ func (s entitySchema) parseFields(edit api.Edit) (fieldValues, error) {
 	if edit.EntityType == api.EntityTypeUser && edit.Operation != api.EditOperationUpdate {
 		return nil, errUserOperation
 	}
-	var fields fieldValues
-	if err := json.Unmarshal(edit.Fields, &fields); err != nil {
-		return nil, errInvalidFields
-	}
 	properties := s.properties[edit.Operation]
-	// Sorted, so that an edit with several invalid fields always gets the same message.
-	names := slices.Sorted(maps.Keys(fields))
-	isIncomplete := edit.Operation == api.EditOperationCreate && len(names) < len(properties)
-	if isIncomplete || slices.ContainsFunc(names, func(name string) bool { return properties[name] == nil }) {
+	if edit.Operation == api.EditOperationCreate && len(edit.Fields) < len(properties) {
 		return nil, errInvalidFields
 	}
-	for _, name := range names {
-		value, err := parseField(name, properties[name].Value, fields[name])
+	for name := range edit.Fields {
+		if properties[name] == nil {
+			return nil, errInvalidFields
+		}
+	}
+	values := make(fieldValues, len(edit.Fields))
+	for _, name := range s.fieldNames {
+		value, isSet := edit.Fields[name]
+		if !isSet {
+			continue
+		}
+		parsed, err := parseField(name, properties[name].Value, value)
 		if err != nil {
 			return nil, err
 		}
-		fields[name] = value
+		values[name] = parsed
 	}
-	return fields, nil
+	return values, nil
 }

@@ -3,7 +3,9 @@ package datasync_test
 import (
 	"encoding/json"
 	"fmt"
+	"maps"
 	"net/http"
+	"slices"
 	"strings"
 	"testing"
 	"time"
@@ -17,6 +19,7 @@ import (
 )
 
 func TestPushKeepsDoublePrecision(t *testing.T) {
+	t.Parallel()
 	d := newDevice(t, apptest.Start(t))
 	const sortIndex, latitude = 1.0000000000000002, 52.52000812345678
 
@@ -29,6 +32,7 @@ func TestPushKeepsDoublePrecision(t *testing.T) {
 }
 
 func TestPushTellsNullFromAbsent(t *testing.T) {
+	t.Parallel()
 	d := newDevice(t, apptest.Start(t))
 	d.apply(t, synctest.Update(d.task, synctest.Fields{"dueAt": "2027-02-01T10:00:00Z", "startAt": "2027-02-01T08:00:00Z"}))
 
@@ -39,6 +43,7 @@ func TestPushTellsNullFromAbsent(t *testing.T) {
 }
 
 func TestPushStoresZeroValues(t *testing.T) {
+	t.Parallel()
 	d := newDevice(t, apptest.Start(t))
 	d.apply(t, synctest.Update(d.task, synctest.Fields{"delegated": true, "notes": "Fragile"}))
 
@@ -53,6 +58,7 @@ func TestPushStoresZeroValues(t *testing.T) {
 }
 
 func TestUpdatedAtFollowsTheServiceClock(t *testing.T) {
+	t.Parallel()
 	d := newDevice(t, apptest.Start(t))
 	d.server.Clock.Advance(10 * time.Minute)
 	earliest := d.server.Clock.Now().Truncate(time.Millisecond)
@@ -63,6 +69,7 @@ func TestUpdatedAtFollowsTheServiceClock(t *testing.T) {
 }
 
 func TestPushRejectsInvalidFields(t *testing.T) {
+	t.Parallel()
 	d := newDevice(t, apptest.Start(t))
 	testCases := []struct {
 		name   string
@@ -79,6 +86,7 @@ func TestPushRejectsInvalidFields(t *testing.T) {
 		{"NUL in a nested field name", d.task, `{"position": {"x": 0, "y": 0, "\u0000": 0}}`},
 		{"field name in another case", d.task, `{"Title": "a"}`},
 		{"id that is no UUID", d.task, `{"placeId": "home"}`},
+		{"id without hyphens", d.task, fmt.Sprintf(`{"placeId": "%x"}`, d.place.EntityID[:])},
 		{"tag id that is no UUID", d.task, `{"tagIds": ["errands"]}`},
 		{"null tag id", d.task, `{"tagIds": [null]}`},
 		{"five-digit year", d.task, `{"dueAt": "10000-01-01T00:00:00Z"}`},
@@ -89,7 +97,9 @@ func TestPushRejectsInvalidFields(t *testing.T) {
 	for _, testCase := range testCases {
 		t.Run(testCase.name, func(t *testing.T) {
 			edit := synctest.Update(testCase.target, nil)
-			edit.Fields = json.RawMessage(testCase.fields)
+			decoder := json.NewDecoder(strings.NewReader(testCase.fields))
+			decoder.UseNumber()
+			require.NoError(t, decoder.Decode(&edit.Fields))
 
 			assert.Equal(t, api.RejectedEditCodeInvalidField, d.getRejection(t, edit).Code)
 		})
@@ -97,6 +107,7 @@ func TestPushRejectsInvalidFields(t *testing.T) {
 }
 
 func TestNoFieldValueFailsTheRequest(t *testing.T) {
+	t.Parallel()
 	d := newDevice(t, apptest.Start(t))
 	values := []string{
 		`null`, `true`, `-0`, `1e2`, `5e-324`, `1.7976931348623157e308`, `""`, `"\ud800"`, "\"\xff\"",
@@ -105,25 +116,31 @@ func TestNoFieldValueFailsTheRequest(t *testing.T) {
 	}
 	user := synctest.Update(d.user, synctest.Fields{"reminderLeadMinutes": 0})
 	for _, template := range []api.Edit{user, d.project, d.task, d.dependency, d.tag, d.place} {
-		var fields synctest.Fields
-		require.NoError(t, json.Unmarshal(template.Fields, &fields))
-		for name, validValue := range fields {
-			for _, value := range values {
-				fields[name] = json.RawMessage(value)
-				edit := synctest.Update(template, fields)
+		for name := range template.Fields {
+			edits := make([]api.Edit, len(values))
+			for index, value := range values {
+				edit := synctest.Update(template, maps.Clone(template.Fields))
+				edit.Fields[name] = json.RawMessage(value)
 				if edit.Operation = template.Operation; edit.Operation == api.EditOperationCreate {
 					edit.EntityID = edit.ID
 				}
-				status := d.push(t, edit).Status
-				assert.Contains(t, []int{http.StatusOK, http.StatusUnprocessableEntity}, status, "%s.%s = %.40s", edit.EntityType, name, value)
+				edits[index] = edit
 			}
-			fields[name] = validValue
+			t.Run(string(template.EntityType)+"."+name, func(t *testing.T) {
+				for _, rejection := range apptest.DecodeJSON[api.PushRejection](t, d.push(t, edits...), http.StatusUnprocessableEntity).Rejections {
+					edits = slices.DeleteFunc(edits, func(edit api.Edit) bool { return edit.ID == rejection.EditID })
+				}
+				for _, edit := range edits {
+					d.apply(t, edit)
+				}
+			})
 		}
 	}
 	assert.NotEmpty(t, d.pull(t, 0).Tasks)
 }
 
 func TestPushIgnoresEnvelopeKeysInAnotherCase(t *testing.T) {
+	t.Parallel()
 	d := newDevice(t, apptest.Start(t))
 	encoded, err := json.Marshal(synctest.CreateTag())
 	require.NoError(t, err)

@@ -144,5 +144,5 @@ func (b *batch) loadAccountTaskCount(tx *gorm.DB, edits []pendingEdit) error {
 		return nil
 	}
 	return tx.Model(&model.Project{}).Select("coalesce(sum(task_count), 0)").
-		Where("owner_id = ?", b.user.ID).Scan(&b.accountTaskCount).Error
+		Where("owner_id = ?", b.user.ID).Find(&b.accountTaskCount).Error
 }

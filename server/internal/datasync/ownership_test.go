@@ -14,6 +14,7 @@ import (
 )
 
 func TestPushRejectsAnotherUsersIDs(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	owner, d := newDevice(t, server), newDevice(t, server)
 	deletedTask := owner.createTask(nil)
@@ -57,6 +58,7 @@ func TestPushRejectsAnotherUsersIDs(t *testing.T) {
 }
 
 func TestCreatingAnotherUsersIDsMakesSeparateEntities(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	owner, d := newDevice(t, server), newDevice(t, server)
 	owner.apply(t, synctest.Update(owner.task, synctest.Fields{"tagIds": []uuid.UUID{owner.tag.EntityID}}))
@@ -71,6 +73,7 @@ func TestCreatingAnotherUsersIDsMakesSeparateEntities(t *testing.T) {
 }
 
 func TestDeletingTheAccountDeletesItsRows(t *testing.T) {
+	t.Parallel()
 	d := newDevice(t, apptest.Start(t))
 	deletedTask := d.createTask(nil)
 	d.apply(t, deletedTask, synctest.Delete(deletedTask))

@@ -4,7 +4,6 @@ import (
 	"context"
 	"database/sql"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -28,23 +27,30 @@ type Page struct {
 	Tombstones   []model.Tombstone  `json:"tombstones"`
 }
 
-// change locates one changed row.
-type change struct {
+// tableSummary describes one table's part of the first changes above a cursor.
+type tableSummary struct {
 	TableName string
-	Version   int64
+	// LastVersion is 0 if the page has no row of the table.
+	LastVersion int64
+	HasMore     bool
 }
 
 // Each branch has its own limit, so that every plan reads at most that many index entries.
-const listChangesSQL = `
-	(SELECT 'projects' AS table_name, version FROM projects ` + firstChangesSQL + `)
-	UNION ALL (SELECT 'tasks', version FROM tasks ` + firstChangesSQL + `)
-	UNION ALL (SELECT 'dependencies', version FROM dependencies ` + firstChangesSQL + `)
-	UNION ALL (SELECT 'tags', version FROM tags ` + firstChangesSQL + `)
-	UNION ALL (SELECT 'places', version FROM places ` + firstChangesSQL + `)
-	UNION ALL (SELECT 'tombstones', version FROM tombstones ` + firstChangesSQL + `)
-	ORDER BY version LIMIT @limit`
+const summarizeChangesSQL = `
+	WITH changes AS (
+		(SELECT 'projects' AS table_name, version FROM projects ` + firstChangesSQL + `)
+		UNION ALL (SELECT 'tasks', version FROM tasks ` + firstChangesSQL + `)
+		UNION ALL (SELECT 'dependencies', version FROM dependencies ` + firstChangesSQL + `)
+		UNION ALL (SELECT 'tags', version FROM tags ` + firstChangesSQL + `)
+		UNION ALL (SELECT 'places', version FROM places ` + firstChangesSQL + `)
+		UNION ALL (SELECT 'tombstones', version FROM tombstones ` + firstChangesSQL + `)
+		ORDER BY version LIMIT @lookahead
+	)
+	SELECT table_name, coalesce(max(version) FILTER (WHERE is_in_page), 0) AS last_version, NOT bool_and(is_in_page) AS has_more
+	FROM (SELECT *, row_number() OVER (ORDER BY version) < @lookahead AS is_in_page FROM changes) AS numbered
+	GROUP BY table_name`
 
-const firstChangesSQL = "WHERE owner_id = @owner AND version > @since ORDER BY version LIMIT @limit"
+const firstChangesSQL = "WHERE owner_id = @owner AND version > @since ORDER BY version LIMIT @lookahead"
 
 // snapshotOptions makes a page's queries agree. Under READ COMMITTED, a push between two of them
 // would move rows past the cursor unseen.
@@ -83,32 +89,30 @@ func (p *Page) load(tx *gorm.DB, userID uuid.UUID, since int64, limit int) error
 		return nil
 	}
 
-	var changes []change
-	parameters := map[string]any{"owner": userID, "since": since, "limit": limit + 1}
-	if err := tx.Raw(listChangesSQL, parameters).Scan(&changes).Error; err != nil {
+	var summaries []tableSummary
+	parameters := map[string]any{"owner": userID, "since": since, "lookahead": limit + 1}
+	if err := tx.Raw(summarizeChangesSQL, parameters).Find(&summaries).Error; err != nil {
 		return err
 	}
-	if p.HasMore = len(changes) > limit; p.HasMore {
-		changes = changes[:limit]
-		p.Cursor = changes[limit-1].Version
-	}
-
-	for tableName, rows := range map[string]any{
+	rowsByTableName := map[string]any{
 		"projects":     &p.Projects,
 		"tasks":        &p.Tasks,
 		"dependencies": &p.Dependencies,
 		"tags":         &p.Tags,
 		"places":       &p.Places,
 		"tombstones":   &p.Tombstones,
-	} {
-		if !slices.ContainsFunc(changes, func(c change) bool { return c.TableName == tableName }) {
-			continue
-		}
-		err := tx.Session(&gorm.Session{QueryFields: true}).Where("owner_id = ? AND version > ? AND version <= ?", userID, since, p.Cursor).
-			Order("version").Find(rows).Error
+	}
+	var lastVersion int64
+	for _, summary := range summaries {
+		lastVersion, p.HasMore = max(lastVersion, summary.LastVersion), p.HasMore || summary.HasMore
+		err := tx.Where("owner_id = ? AND version > ? AND version <= ?", userID, since, summary.LastVersion).
+			Order("version").Find(rowsByTableName[summary.TableName]).Error
 		if err != nil {
 			return err
 		}
+	}
+	if p.HasMore {
+		p.Cursor = lastVersion
 	}
 	return nil
 }

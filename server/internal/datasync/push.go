@@ -12,10 +12,6 @@ import (
 	"thenly/server/internal/model"
 )
 
-const insertAppliedEditsSQL = `
-	INSERT INTO applied_edits (owner_id, id) SELECT ?::uuid, unnest(?::uuid[])
-	ON CONFLICT DO NOTHING RETURNING id`
-
 // PushEdits applies all of the edits, in order, and returns the user's version. If any is refused,
 // it applies none and returns a *RejectionError.
 func (s *Service) PushEdits(ctx context.Context, userID uuid.UUID, edits []api.Edit) (int64, error) {
@@ -70,28 +66,4 @@ func (s *Service) applyNewEdits(tx *gorm.DB, user *model.User, parsedEdits []pen
 		return err
 	}
 	return b.save(tx)
-}
-
-// recordNewEdits stores the edits' ids and returns the edits whose id was not yet stored.
-func recordNewEdits(tx *gorm.DB, userID uuid.UUID, edits []pendingEdit) ([]pendingEdit, error) {
-	ids := make(model.UUIDArray, len(edits))
-	for index, edit := range edits {
-		ids[index] = edit.ID
-	}
-	var insertedIDs []string
-	if err := tx.Raw(insertAppliedEditsSQL, userID, ids).Scan(&insertedIDs).Error; err != nil {
-		return nil, err
-	}
-	isNew := make(map[string]bool, len(insertedIDs))
-	for _, id := range insertedIDs {
-		isNew[id] = true
-	}
-	newEdits := make([]pendingEdit, 0, len(insertedIDs))
-	for _, edit := range edits {
-		if id := edit.ID.String(); isNew[id] {
-			newEdits = append(newEdits, edit)
-			delete(isNew, id)
-		}
-	}
-	return newEdits, nil
 }

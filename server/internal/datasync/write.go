@@ -1,6 +1,7 @@
 package datasync
 
 import (
+	"bytes"
 	"encoding/json"
 	"fmt"
 	"maps"
@@ -25,15 +26,41 @@ const (
 // columnValues maps column names to values that encoding/json can write.
 type columnValues map[string]any
 
+// encodeRows returns a JSON array of objects. json.Marshal would copy and sort every row's keys,
+// which takes several times as long.
+func encodeRows(rows []columnValues) (string, error) {
+	var buffer bytes.Buffer
+	encoder := json.NewEncoder(&buffer)
+	buffer.WriteByte('[')
+	for index, row := range rows {
+		if index > 0 {
+			buffer.WriteByte(',')
+		}
+		separator := `{"`
+		for name, value := range row {
+			buffer.WriteString(separator)
+			buffer.WriteString(name)
+			buffer.WriteString(`":`)
+			if err := encoder.Encode(value); err != nil {
+				return "", fmt.Errorf("encode column %s: %w", name, err)
+			}
+			separator = `,"`
+		}
+		buffer.WriteByte('}')
+	}
+	buffer.WriteByte(']')
+	return buffer.String(), nil
+}
+
 func insertRows(tx *gorm.DB, tableName string, rows []columnValues) error {
 	if len(rows) == 0 {
 		return nil
 	}
-	encoded, err := json.Marshal(rows)
+	encoded, err := encodeRows(rows)
 	if err != nil {
 		return err
 	}
-	return tx.Exec(fmt.Sprintf(insertRowsSQL, tableName), string(encoded)).Error
+	return tx.Exec(fmt.Sprintf(insertRowsSQL, tableName), encoded).Error
 }
 
 // updateRows sets each row's given columns, and leaves its others as they are.

@@ -12,12 +12,14 @@ import (
 )
 
 func TestCreateSessionRefusesAnUnknownCode(t *testing.T) {
+	t.Parallel()
 	request := api.SessionRequest{Code: "UNKNOWN\x00", CodeVerifier: strings.Repeat("a", 43), RedirectURI: "app.thenly:/auth\x00"}
 	response := apptest.Start(t).SendJSON(t, http.MethodPost, "/auth/session", "", request)
 	requireAPIError(t, response, http.StatusBadRequest, api.APIErrorCodeInvalidGrant)
 }
 
 func TestRefreshReturnsUncachedTokens(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	response := server.SendJSON(t, http.MethodPost, "/auth/refresh", "", server.CreateAccount(t).Tokens)
 	tokens := apptest.DecodeJSON[api.Tokens](t, response, http.StatusOK)
@@ -27,6 +29,7 @@ func TestRefreshReturnsUncachedTokens(t *testing.T) {
 }
 
 func TestSignOutIsIdempotent(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	tokens := server.CreateAccount(t).Tokens
 	for range 2 {
@@ -36,6 +39,7 @@ func TestSignOutIsIdempotent(t *testing.T) {
 }
 
 func TestDeleteAccountDeletesOnlyTheCallersData(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	deleted, remaining := server.CreateAccount(t), server.CreateAccount(t)
 	pushNewProject(t, server, deleted)

@@ -10,7 +10,10 @@ import (
 	"thenly/server/internal/apierror"
 )
 
-var errInternal = apierror.New(api.APIErrorCodeInternal, "Something went wrong on our side. Try again.")
+var (
+	errInternal       = apierror.New(api.APIErrorCodeInternal, "Something went wrong on our side. Try again.")
+	errInvalidRequest = errors.New("request does not match openapi.yaml")
+)
 
 func getStatus(code api.APIErrorCode) int {
 	switch code {
@@ -57,5 +60,7 @@ func writeRequestError(c *gin.Context, err error) {
 		writeError(c, errBodyTooLarge)
 		return
 	}
-	writeError(c, apierror.New(api.APIErrorCodeInvalidRequest, err.Error()))
+	// The message can quote the request, so it goes to the client only.
+	_ = c.Error(errInvalidRequest)
+	c.AbortWithStatusJSON(http.StatusBadRequest, api.APIError{Code: api.APIErrorCodeInvalidRequest, Message: err.Error()})
 }

@@ -16,6 +16,7 @@ import (
 )
 
 func TestEveryErrorCodeHasItsDocumentedStatus(t *testing.T) {
+	t.Parallel()
 	spec, err := api.LoadSpec()
 	require.NoError(t, err)
 	schema := spec.Components.Schemas["ApiError"].Value.Properties["code"].Value
@@ -29,6 +30,7 @@ func TestEveryErrorCodeHasItsDocumentedStatus(t *testing.T) {
 }
 
 func TestPanicAnswersAnInternalError(t *testing.T) {
+	t.Parallel()
 	router := gin.New()
 	router.GET("/", recoverPanics(), func(*gin.Context) { panic("private detail") })
 	recorder := httptest.NewRecorder()

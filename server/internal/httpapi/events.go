@@ -1,12 +1,17 @@
 package httpapi
 
 import (
+	"errors"
 	"net/http"
+	"sync"
+	"time"
 
 	"github.com/gin-gonic/gin"
 	"github.com/gorilla/websocket"
 
 	"thenly/server/internal/auth"
+	"thenly/server/internal/datasync"
+	"thenly/server/internal/pubsub"
 )
 
 const bearerSubprotocol = "bearer"
@@ -18,10 +23,27 @@ var upgrader = websocket.Upgrader{
 	CheckOrigin: func(*http.Request) bool { return true },
 }
 
-func (h *SyncHandler) registerEvents(router gin.IRouter, sessions *auth.Service, authenticate gin.HandlerFunc) {
-	router.GET("/sync/events", readSubprotocolToken, authenticate, func(c *gin.Context) {
-		h.serveEvents(c, sessions)
-	})
+// EventOptions holds the settings and dependencies of the change signal.
+type EventOptions struct {
+	Auth   *auth.Service
+	Sync   *datasync.Service
+	Broker *pubsub.Broker
+	// PingInterval is also the interval at which a socket polls the database.
+	PingInterval time.Duration
+	// Timeout is how long a socket stays open without a pong.
+	Timeout time.Duration
+}
+
+// EventHandler serves the change signal.
+type EventHandler struct {
+	options     EventOptions
+	shutdown    chan struct{}
+	openSockets sync.WaitGroup
+}
+
+// NewEventHandler returns a handler. Call CloseSockets once the HTTP server has shut down.
+func NewEventHandler(options EventOptions) *EventHandler {
+	return &EventHandler{options: options, shutdown: make(chan struct{})}
 }
 
 // readSubprotocolToken serves browsers, which cannot set a socket's headers, and offer the
@@ -32,14 +54,23 @@ func readSubprotocolToken(c *gin.Context) {
 	}
 }
 
-func (h *SyncHandler) serveEvents(c *gin.Context, sessions *auth.Service) {
+func (h *EventHandler) serveSocket(c *gin.Context) {
 	h.openSockets.Add(1)
 	defer h.openSockets.Done()
+
+	// Subscribing before the first poll leaves no gap in which a change could be missed.
+	principal := getPrincipal(c)
+	subscription, err := h.options.Broker.Subscribe(principal.UserID)
+	if err != nil {
+		writeError(c, errors.Join(err, errRateLimited))
+		return
+	}
+	defer h.options.Broker.Unsubscribe(subscription)
 
 	// Upgrade answers the request itself when it fails.
 	connection, err := upgrader.Upgrade(c.Writer, c.Request, nil)
 	if err == nil {
-		socket := eventSocket{handler: h, sessions: sessions, principal: getPrincipal(c), connection: connection}
+		socket := eventSocket{EventOptions: h.options, shutdown: h.shutdown, principal: principal, subscription: subscription, connection: connection}
 		err = socket.serve(c.Request.Context())
 	}
 	if err != nil {
@@ -48,7 +79,7 @@ func (h *SyncHandler) serveEvents(c *gin.Context, sessions *auth.Service) {
 }
 
 // CloseSockets closes every socket, which http.Server.Shutdown leaves open, and waits for them.
-func (h *SyncHandler) CloseSockets() {
+func (h *EventHandler) CloseSockets() {
 	close(h.shutdown)
 	h.openSockets.Wait()
 }

@@ -10,12 +10,10 @@ import (
 	"thenly/server/internal/api"
 	"thenly/server/internal/auth"
 	"thenly/server/internal/model"
+	"thenly/server/internal/pubsub"
 )
 
 const (
-	// pingInterval is below the idle timeout of common proxies, 60 s.
-	pingInterval       = 25 * time.Second
-	pongTimeout        = 2*pingInterval + socketWriteTimeout
 	socketWriteTimeout = 10 * time.Second
 	// maxClientMessageBytes is small because clients have nothing to send.
 	maxClientMessageBytes = 512
@@ -25,10 +23,11 @@ const (
 
 // eventSocket sends ChangeSignal messages to one device.
 type eventSocket struct {
-	handler    *SyncHandler
-	sessions   *auth.Service
-	principal  auth.Principal
-	connection *websocket.Conn
+	EventOptions
+	shutdown     <-chan struct{}
+	subscription *pubsub.Subscription
+	principal    auth.Principal
+	connection   *websocket.Conn
 	// sentVersion is nil until the first signal is sent.
 	sentVersion *int64
 }
@@ -60,7 +59,7 @@ func (s *eventSocket) serve(ctx context.Context) error {
 
 // readUntilClosed processes pongs and the client's close frame, and discards any message.
 func (s *eventSocket) readUntilClosed() {
-	extendDeadline := func(string) error { return s.connection.SetReadDeadline(time.Now().Add(pongTimeout)) }
+	extendDeadline := func(string) error { return s.connection.SetReadDeadline(time.Now().Add(s.Timeout)) }
 	s.connection.SetReadLimit(maxClientMessageBytes)
 	s.connection.SetPongHandler(extendDeadline)
 	for err := extendDeadline(""); err == nil; {
@@ -70,44 +69,34 @@ func (s *eventSocket) readUntilClosed() {
 
 // sendSignals returns nil at shutdown.
 func (s *eventSocket) sendSignals(ctx context.Context) error {
-	// Subscribing before the first read leaves no gap in which a change could be missed.
-	subscription, unsubscribe := s.handler.broker.Subscribe(s.principal.UserID)
-	defer unsubscribe()
-	pings := time.NewTicker(pingInterval)
+	pings := time.NewTicker(s.PingInterval)
 	defer pings.Stop()
-	tokenExpiry := time.After(s.principal.ExpiresAt.Sub(s.handler.clock.Now()))
 
 	err := s.pollDatabase(ctx)
 	for err == nil {
 		select {
-		case version := <-subscription.Versions():
+		case version := <-s.subscription.Versions():
 			err = s.sendVersion(version)
-		case <-subscription.SessionEnds():
+		case <-s.subscription.SessionEnds():
 			err = s.pollDatabase(ctx)
 		case <-pings.C:
 			// Polling makes up for the events that Redis lost.
 			err = errors.Join(s.writeControl(websocket.PingMessage, nil), s.pollDatabase(ctx))
-		case <-tokenExpiry:
-			return auth.ErrUnauthorized
 		case <-ctx.Done():
 			return ctx.Err()
-		case <-s.handler.shutdown:
+		case <-s.shutdown:
 			return nil
 		}
 	}
 	return err
 }
 
-// pollDatabase checks that the session is active, and sends the user's version if it is new.
+// pollDatabase checks the token and its session, and sends the user's version if it is new.
 func (s *eventSocket) pollDatabase(ctx context.Context) error {
-	isActive, err := s.sessions.IsSessionActive(ctx, s.principal.SessionID)
-	if err != nil {
+	if err := s.Auth.CheckPrincipal(ctx, s.principal); err != nil {
 		return err
 	}
-	if !isActive {
-		return auth.ErrUnauthorized
-	}
-	version, err := s.handler.service.GetVersion(ctx, s.principal.UserID)
+	version, err := s.Sync.GetVersion(ctx, s.principal.UserID)
 	if err != nil {
 		return err
 	}

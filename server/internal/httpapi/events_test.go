@@ -1,7 +1,7 @@
 package httpapi_test
 
 import (
-	"net"
+	"errors"
 	"net/http"
 	"strings"
 	"testing"
@@ -16,13 +16,16 @@ import (
 	"thenly/server/internal/apptest"
 	"thenly/server/internal/config"
 	"thenly/server/internal/datasync/synctest"
+	"thenly/server/internal/pubsub"
+	"thenly/server/internal/testenv"
 )
 
-const (
-	// socketReadTimeout is below the ping interval, so polling cannot stand in for a lost event.
-	socketReadTimeout = 20 * time.Second
-	closeUnauthorized = 4401
-)
+const closeUnauthorized = 4401
+
+// withPings makes sockets ping and poll at once. Other instances in tests never do.
+func withPings(cfg *config.Config, _ *app.Dependencies) {
+	cfg.SocketPingInterval = 20 * time.Millisecond
+}
 
 // dialEvents returns the handshake's response, and a connection if the handshake succeeded.
 func dialEvents(t *testing.T, server *apptest.Server, query string, header http.Header) (*websocket.Conn, int) {
@@ -32,16 +35,20 @@ func dialEvents(t *testing.T, server *apptest.Server, query string, header http.
 	require.NotNil(t, response, err)
 	require.NoError(t, response.Body.Close())
 	if connection != nil {
-		require.NoError(t, connection.SetReadDeadline(time.Now().Add(socketReadTimeout)))
+		require.NoError(t, connection.SetReadDeadline(time.Now().Add(testenv.Timeout)))
 		t.Cleanup(func() { assert.NoError(t, connection.Close()) })
 	}
 	return connection, response.StatusCode
 }
 
+func buildBearerHeader(session api.Session) http.Header {
+	return http.Header{"Authorization": {"Bearer " + session.Tokens.AccessToken}}
+}
+
 // openEventSocket returns a socket whose first signal has been read.
 func openEventSocket(t *testing.T, server *apptest.Server, session api.Session) *websocket.Conn {
 	t.Helper()
-	connection, status := dialEvents(t, server, "", http.Header{"Authorization": {"Bearer " + session.Tokens.AccessToken}})
+	connection, status := dialEvents(t, server, "", buildBearerHeader(session))
 	require.Equal(t, http.StatusSwitchingProtocols, status)
 	readSignalVersion(t, connection)
 	return connection
@@ -72,10 +79,11 @@ func waitForRedisSubscribers(t *testing.T, server *apptest.Server, expectedCount
 	channel := server.Config.RedisPrefix + ":events"
 	require.Eventually(t, func() bool {
 		return server.Redis.PubSubNumSub(t.Context(), channel).Val()[channel] == expectedCount
-	}, socketReadTimeout, 5*time.Millisecond)
+	}, testenv.Timeout, testenv.PollInterval)
 }
 
 func TestEventsHandshake(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	tokens := server.CreateAccount(t).Tokens
 	bearer := []string{"Bearer " + tokens.AccessToken}
@@ -103,6 +111,7 @@ func TestEventsHandshake(t *testing.T) {
 }
 
 func TestEventsReachAnotherInstance(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	session := server.CreateAccount(t)
 	connection := openEventSocket(t, server.StartPeer(t), session)
@@ -114,6 +123,7 @@ func TestEventsReachAnotherInstance(t *testing.T) {
 }
 
 func TestEventsCloseWhenTheSessionEnds(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	peer := server.StartPeer(t)
 	waitForRedisSubscribers(t, server, 2)
@@ -134,6 +144,7 @@ func TestEventsCloseWhenTheSessionEnds(t *testing.T) {
 }
 
 func TestEventsOutliveAnotherSession(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	session := server.CreateAccount(t)
 	connection := openEventSocket(t, server, session)
@@ -147,14 +158,77 @@ func TestEventsOutliveAnotherSession(t *testing.T) {
 }
 
 func TestEventsCloseWhenTheTokenExpires(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t, withPings)
+	connection := openEventSocket(t, server, server.CreateAccount(t))
+
+	server.Clock.Advance(15 * time.Minute)
+
+	assertSocketCloses(t, connection, closeUnauthorized)
+}
+
+func TestEventsPingTheClient(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t, withPings)
+	connection := openEventSocket(t, server, server.CreateAccount(t))
+	errPinged := errors.New("ping received")
+	connection.SetPingHandler(func(string) error { return errPinged })
+
+	_, _, err := connection.ReadMessage()
+
+	assert.ErrorIs(t, err, errPinged)
+}
+
+func TestEventsDropAClientThatSendsNoPong(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t, withPings, func(cfg *config.Config, _ *app.Dependencies) { cfg.SocketTimeout = 100 * time.Millisecond })
+	connection, _ := dialEvents(t, server, "", buildBearerHeader(server.CreateAccount(t)))
+	connection.SetPingHandler(func(string) error { return nil })
+
+	var err error
+	for err == nil {
+		_, _, err = connection.ReadMessage()
+	}
+
+	assert.True(t, websocket.IsCloseError(err, websocket.CloseAbnormalClosure), err)
+}
+
+func TestEventsPollForALostChange(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t, withPings)
+	connection := openEventSocket(t, server, server.CreateAccount(t))
+
+	require.NoError(t, server.DB.Exec("UPDATE users SET version = 7").Error)
+
+	assert.EqualValues(t, 7, readSignalVersion(t, connection))
+}
+
+func TestEventsPollForALostSessionEnd(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t, withPings)
+	connection := openEventSocket(t, server, server.CreateAccount(t))
+
+	require.NoError(t, server.DB.Exec("DELETE FROM sessions").Error)
+
+	assertSocketCloses(t, connection, closeUnauthorized)
+}
+
+func TestEventsLimitTheSocketsOfOneUser(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	session := server.CreateAccount(t)
-	server.Clock.Advance(15*time.Minute - 4*time.Second)
+	for range pubsub.MaxSubscriptionCount {
+		openEventSocket(t, server, session)
+	}
 
-	assertSocketCloses(t, openEventSocket(t, server, session), closeUnauthorized)
+	_, status := dialEvents(t, server, "", buildBearerHeader(session))
+
+	assert.Equal(t, http.StatusTooManyRequests, status)
+	openEventSocket(t, server, server.CreateAccount(t))
 }
 
 func TestEventsCloseAtShutdown(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	connection := openEventSocket(t, server, server.CreateAccount(t))
 
@@ -164,12 +238,8 @@ func TestEventsCloseAtShutdown(t *testing.T) {
 }
 
 func TestSyncWorksWithoutRedis(t *testing.T) {
-	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	require.NoError(t, listener.Close())
-	server := apptest.Start(t, func(cfg *config.Config, _ *app.Dependencies) {
-		cfg.RedisURL = "redis://" + listener.Addr().String()
-	})
+	t.Parallel()
+	server := apptest.Start(t, apptest.WithFailingRedis(t))
 	session := server.CreateAccount(t)
 	connection := openEventSocket(t, server, session)
 

@@ -17,7 +17,7 @@ const maxBodyBytes = 1 << 20
 
 var errBodyTooLarge = apierror.New(api.APIErrorCodeRequestTooLarge, "The request body is larger than the limit of 1 MiB.")
 
-// logRequests omits the query string, which can hold credentials.
+// logRequests logs the route's pattern, because the URL can hold credentials or any other text.
 func logRequests(logger *slog.Logger) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		startTime := time.Now()
@@ -29,7 +29,7 @@ func logRequests(logger *slog.Logger) gin.HandlerFunc {
 		}
 		attributes := []slog.Attr{
 			slog.String("method", c.Request.Method),
-			slog.String("path", c.Request.URL.Path),
+			slog.String("route", c.FullPath()),
 			slog.Int("status", c.Writer.Status()),
 			slog.Duration("duration", time.Since(startTime)),
 		}

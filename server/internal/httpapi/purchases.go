@@ -7,24 +7,21 @@ import (
 	"thenly/server/internal/purchase"
 )
 
-// PurchaseHandler serves the purchase routes.
-type PurchaseHandler struct {
-	Purchases *purchase.Service
+type purchaseHandler struct {
+	service *purchase.Service
 }
 
-// VerifyPurchase serves POST /purchases/verify.
-func (h *PurchaseHandler) VerifyPurchase(ctx context.Context, request api.VerifyPurchaseRequestObject) (api.VerifyPurchaseResponseObject, error) {
-	user, err := h.Purchases.VerifyPurchase(getRequestContext(ctx), getPrincipal(ctx).UserID, *request.Body)
+func (h *purchaseHandler) VerifyPurchase(ctx context.Context, request api.VerifyPurchaseRequestObject) (api.VerifyPurchaseResponseObject, error) {
+	user, err := h.service.VerifyPurchase(getRequestContext(ctx), getPrincipal(ctx).UserID, *request.Body)
 	if err != nil {
 		return nil, err
 	}
 	return api.VerifyPurchase200JSONResponse(user.ToAPI()), nil
 }
 
-// ReceiveAppleNotification serves POST /purchases/apple-notifications. The payload's signature
-// authenticates the request.
-func (h *PurchaseHandler) ReceiveAppleNotification(ctx context.Context, request api.ReceiveAppleNotificationRequestObject) (api.ReceiveAppleNotificationResponseObject, error) {
-	if err := h.Purchases.ApplyAppleNotification(getRequestContext(ctx), request.Body.SignedPayload); err != nil {
+// ReceiveAppleNotification is public, because the payload's signature authenticates it.
+func (h *purchaseHandler) ReceiveAppleNotification(ctx context.Context, request api.ReceiveAppleNotificationRequestObject) (api.ReceiveAppleNotificationResponseObject, error) {
+	if err := h.service.ApplyAppleNotification(getRequestContext(ctx), request.Body.SignedPayload); err != nil {
 		return nil, err
 	}
 	return api.ReceiveAppleNotification204Response{}, nil

@@ -39,6 +39,7 @@ func sendAppleReceipt(t *testing.T, server *apptest.Server, session api.Session,
 }
 
 func TestPurchaseSignalsTheAccountsDevices(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t, withStores(purchase.Stores{Apple: trustingAppleStore{}}))
 	session := server.CreateAccount(t)
 	connection := openEventSocket(t, server, session)
@@ -50,6 +51,7 @@ func TestPurchaseSignalsTheAccountsDevices(t *testing.T) {
 }
 
 func TestRefundNotificationMakesAnExpiredAccountReadOnly(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t, withStores(purchase.Stores{Apple: trustingAppleStore{}}))
 	userID := *server.CreateAccount(t).User.ID
 	server.Clock.Advance(30 * 24 * time.Hour)
@@ -65,6 +67,7 @@ func TestRefundNotificationMakesAnExpiredAccountReadOnly(t *testing.T) {
 }
 
 func TestRealStoresRefuseAStandInReceipt(t *testing.T) {
+	t.Parallel()
 	cfg, err := config.Parse[purchase.Config](map[string]string{})
 	require.NoError(t, err)
 	stores, err := purchase.NewStores(cfg)

@@ -16,10 +16,11 @@ var (
 
 	// rulesByPath has no rule for sync, which therefore never waits for Redis.
 	rulesByPath = map[string]ratelimit.Rule{
-		"/auth/session":     sessionRule,
-		"/auth/refresh":     sessionRule,
-		"/auth/sign-out":    sessionRule,
-		"/purchases/verify": {Name: "purchase", Count: 30, Period: time.Minute},
+		"/auth/session":                  sessionRule,
+		"/auth/refresh":                  sessionRule,
+		"/auth/sign-out":                 sessionRule,
+		"/purchases/apple-notifications": {Name: "notification", Count: 600, Period: time.Minute},
+		"/purchases/verify":              {Name: "purchase", Count: 30, Period: time.Minute},
 	}
 
 	errRateLimited = apierror.New(api.APIErrorCodeRateLimited, "Too many requests. Try again in a moment.")

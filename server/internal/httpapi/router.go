@@ -15,6 +15,8 @@ import (
 	"thenly/server/internal/api"
 	"thenly/server/internal/apierror"
 	"thenly/server/internal/auth"
+	"thenly/server/internal/datasync"
+	"thenly/server/internal/purchase"
 	"thenly/server/internal/ratelimit"
 )
 
@@ -29,16 +31,17 @@ type Options struct {
 	DB             *gorm.DB
 	Auth           *auth.Service
 	Limiter        *ratelimit.Limiter
-	Sync           *SyncHandler
-	Purchases      *PurchaseHandler
+	Sync           *datasync.Service
+	Purchases      *purchase.Service
+	Events         *EventHandler
 }
 
 // handlers implements api.StrictServerInterface.
 type handlers struct {
 	*healthHandler
 	*accountHandler
-	*SyncHandler
-	*PurchaseHandler
+	*syncHandler
+	*purchaseHandler
 }
 
 // NewRouter returns the engine with the API's routes. Routes added to it later share its logging,
@@ -65,7 +68,7 @@ func NewRouter(options Options) (*gin.Engine, error) {
 	})
 
 	authenticate := newAuthenticator(options.Auth)
-	options.Sync.registerEvents(router, options.Auth, authenticate)
+	router.GET("/sync/events", readSubprotocolToken, authenticate, options.Events.serveSocket)
 
 	group := router.Group("",
 		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minGzipBytes)),
@@ -75,7 +78,7 @@ func NewRouter(options Options) (*gin.Engine, error) {
 		newValidator(spec),
 	)
 	strictHandler := api.NewStrictHandlerWithOptions(
-		handlers{&healthHandler{options.DB}, &accountHandler{options.Auth}, options.Sync, options.Purchases},
+		handlers{&healthHandler{options.DB}, &accountHandler{options.Auth}, &syncHandler{options.Sync}, &purchaseHandler{options.Purchases}},
 		nil,
 		api.StrictGinServerOptions{
 			RequestErrorHandlerFunc:  writeRequestError,

@@ -5,33 +5,18 @@ import (
 	"encoding/json"
 	"errors"
 	"net/http"
-	"sync"
 
 	"thenly/server/internal/api"
-	"thenly/server/internal/clock"
 	"thenly/server/internal/datasync"
-	"thenly/server/internal/pubsub"
 )
 
 const defaultPageSize = 1000
 
-// SyncHandler serves the sync routes and the change signal.
-type SyncHandler struct {
+type syncHandler struct {
 	service *datasync.Service
-	broker  *pubsub.Broker
-	clock   clock.Clock
-
-	shutdown    chan struct{}
-	openSockets sync.WaitGroup
 }
 
-// NewSyncHandler returns a handler. Call CloseSockets once the HTTP server has shut down.
-func NewSyncHandler(service *datasync.Service, broker *pubsub.Broker, clock clock.Clock) *SyncHandler {
-	return &SyncHandler{service: service, broker: broker, clock: clock, shutdown: make(chan struct{})}
-}
-
-// PullChanges serves GET /sync.
-func (h *SyncHandler) PullChanges(ctx context.Context, request api.PullChangesRequestObject) (api.PullChangesResponseObject, error) {
+func (h *syncHandler) PullChanges(ctx context.Context, request api.PullChangesRequestObject) (api.PullChangesResponseObject, error) {
 	limit := defaultPageSize
 	if request.Params.Limit != nil {
 		limit = *request.Params.Limit
@@ -43,8 +28,7 @@ func (h *SyncHandler) PullChanges(ctx context.Context, request api.PullChangesRe
 	return pageResponse{page}, nil
 }
 
-// PushEdits serves POST /sync.
-func (h *SyncHandler) PushEdits(ctx context.Context, request api.PushEditsRequestObject) (api.PushEditsResponseObject, error) {
+func (h *syncHandler) PushEdits(ctx context.Context, request api.PushEditsRequestObject) (api.PushEditsResponseObject, error) {
 	version, err := h.service.PushEdits(getRequestContext(ctx), getPrincipal(ctx).UserID, request.Body.Edits)
 	if rejection, isRejected := errors.AsType[*datasync.RejectionError](err); isRejected {
 		return api.PushEdits422JSONResponse{Rejections: rejection.Rejections}, nil

@@ -14,11 +14,7 @@ import (
 
 // newValidator checks requests against spec. Authentication has already happened.
 func newValidator(spec *openapi3.T) gin.HandlerFunc {
-	filterOptions := openapi3filter.Options{
-		AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
-		// Handlers get the value that was validated. A second decoding would ignore the case of keys.
-		KeepValidatedValue: true,
-	}
+	filterOptions := openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc}
 	filterOptions.WithCustomSchemaErrorFunc(formatSchemaError)
 	return ginmiddleware.OapiRequestValidatorWithOptions(spec, &ginmiddleware.Options{
 		Options: filterOptions,

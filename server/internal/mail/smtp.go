@@ -2,7 +2,9 @@ package mail
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"strings"
 
 	gomail "github.com/wneessen/go-mail"
 
@@ -45,8 +47,15 @@ func NewSMTPSender(cfg config.SMTP) (*SMTPSender, error) {
 	return &SMTPSender{client: client, from: cfg.From}, nil
 }
 
-// Send implements Sender.
+// Send implements Sender. Its error is logged, so it does not name the recipient.
 func (s *SMTPSender) Send(ctx context.Context, message Message) error {
+	if err := s.deliverMessage(ctx, message); err != nil {
+		return errors.New(strings.ReplaceAll(err.Error(), message.To, "recipient"))
+	}
+	return nil
+}
+
+func (s *SMTPSender) deliverMessage(ctx context.Context, message Message) error {
 	email := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
 	if err := email.From(s.from); err != nil {
 		return fmt.Errorf("set sender: %w", err)

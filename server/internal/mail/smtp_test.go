@@ -57,3 +57,10 @@ func TestNewSMTPSenderNamesTheInvalidSetting(t *testing.T) {
 		assert.ErrorContains(t, err, expected)
 	}
 }
+
+func TestSendErrorOmitsTheRecipient(t *testing.T) {
+	err := sendMessage(t, smtptest.Start(t).Config, mail.Message{To: smtptest.RefusedAddress})
+
+	require.ErrorContains(t, err, "550")
+	assert.NotContains(t, err.Error(), smtptest.RefusedAddress)
+}

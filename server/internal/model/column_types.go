@@ -1,6 +1,7 @@
 package model
 
 import (
+	"context"
 	"database/sql/driver"
 	"encoding/json"
 	"fmt"
@@ -8,6 +9,8 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 )
 
 // Instant is a time whose JSON form is that of JavaScript's toISOString: UTC, with milliseconds.
@@ -15,7 +18,8 @@ type Instant struct{ time.Time }
 
 // MarshalJSON implements json.Marshaler.
 func (i Instant) MarshalJSON() ([]byte, error) {
-	return i.UTC().AppendFormat(nil, `"2006-01-02T15:04:05.000Z"`), nil
+	const layout = `"2006-01-02T15:04:05.000Z"`
+	return i.UTC().AppendFormat(make([]byte, 0, len(layout)), layout), nil
 }
 
 // Value implements driver.Valuer.
@@ -35,8 +39,19 @@ func (i *Instant) Scan(source any) error {
 type UUIDArray []uuid.UUID
 
 // Value implements driver.Valuer.
-func (a UUIDArray) Value() (driver.Value, error) {
-	return "{" + strings.Join(uuid.UUIDs(a).Strings(), ",") + "}", nil
+func (a UUIDArray) Value() (driver.Value, error) { return a.formatLiteral(), nil }
+
+// GormValue implements gorm.Valuer. PostgreSQL plans a statement with an array parameter anew at
+// every execution, because it does not know the length. With ARRAY[…] it keeps the plan.
+func (a UUIDArray) GormValue(context.Context, *gorm.DB) clause.Expr {
+	if len(a) == 1 {
+		return gorm.Expr("ARRAY[?::uuid]", a[0])
+	}
+	return gorm.Expr("?", a.formatLiteral())
+}
+
+func (a UUIDArray) formatLiteral() string {
+	return "{" + strings.Join(uuid.UUIDs(a).Strings(), ",") + "}"
 }
 
 // Scan implements sql.Scanner.
@@ -46,7 +61,10 @@ func (a *UUIDArray) Scan(source any) error {
 		return fmt.Errorf("scan UUIDArray: source is a %T", source)
 	}
 	*a = UUIDArray{}
-	for element := range strings.FieldsFuncSeq(text, isArrayDelimiter) {
+	if text == "{}" {
+		return nil
+	}
+	for element := range strings.SplitSeq(strings.Trim(text, "{}"), ",") {
 		id, err := uuid.Parse(element)
 		if err != nil {
 			return fmt.Errorf("scan UUIDArray: %w", err)
@@ -55,8 +73,6 @@ func (a *UUIDArray) Scan(source any) error {
 	}
 	return nil
 }
-
-func isArrayDelimiter(character rune) bool { return strings.ContainsRune("{,}", character) }
 
 // RawJSON is a jsonb value that the server stores and returns without reading it.
 type RawJSON struct{ json.RawMessage }

@@ -54,3 +54,16 @@ func TestCreateStoresAZeroLeadTime(t *testing.T) {
 	require.NoError(t, err)
 	assert.Zero(t, actual.ReminderLeadMinutes)
 }
+
+func TestFindUserSurvivesAnAddedColumn(t *testing.T) {
+	db := testenv.OpenDatabase(t)
+	user := model.NewUser("mia@thenly.example", "", time.Now())
+	require.NoError(t, db.Create(user).Error)
+	_, err := model.FindUser(db, user.ID)
+	require.NoError(t, err)
+	require.NoError(t, db.Exec("ALTER TABLE users ADD COLUMN added text").Error)
+
+	_, err = model.FindUser(db, user.ID)
+
+	assert.NoError(t, err)
+}

@@ -19,6 +19,7 @@ import (
 var newCredentials = url.Values{"email": {unknownEmail}, "password": {password}}
 
 func TestSignInIgnoresTheEmailsCaseAndSpaces(t *testing.T) {
+	t.Parallel()
 	server, user := startServer(t)
 	b := openBrowser(t, server)
 	session := b.exchangeRedirect(b.submitForm("/auth/authorize", url.Values{"email": {" Mia@Thenly.example "}, "password": {password}}))
@@ -26,6 +27,7 @@ func TestSignInIgnoresTheEmailsCaseAndSpaces(t *testing.T) {
 }
 
 func TestSignUpStartsTheTrial(t *testing.T) {
+	t.Parallel()
 	server, _ := startServer(t)
 	b := openBrowser(t, server)
 	assert.Contains(t, b.getPage("/auth/sign-up").html, "Free for 14 days")
@@ -36,6 +38,7 @@ func TestSignUpStartsTheTrial(t *testing.T) {
 }
 
 func TestResendReplacesAnExpiredCodeAndKeepsThePassword(t *testing.T) {
+	t.Parallel()
 	server, _ := startServer(t)
 	b := openBrowser(t, server)
 	b.submitForm("/auth/sign-up", newCredentials)
@@ -49,6 +52,7 @@ func TestResendReplacesAnExpiredCodeAndKeepsThePassword(t *testing.T) {
 }
 
 func TestCodeWorksOnlyInTheBrowserThatAskedForIt(t *testing.T) {
+	t.Parallel()
 	server, _ := startServer(t)
 	b := openBrowser(t, server)
 	b.submitForm("/auth/sign-up", newCredentials)
@@ -59,6 +63,7 @@ func TestCodeWorksOnlyInTheBrowserThatAskedForIt(t *testing.T) {
 }
 
 func TestPasswordResetClosesTheSocketsOfEarlierSessions(t *testing.T) {
+	t.Parallel()
 	server, user := startServer(t)
 	header := http.Header{"Authorization": {"Bearer " + server.CreateSession(t, user.ID).Tokens.AccessToken}}
 	socket, handshake, err := websocket.DefaultDialer.Dial("ws"+strings.TrimPrefix(server.URL, "http")+"/sync/events", header)
@@ -78,6 +83,7 @@ func TestPasswordResetClosesTheSocketsOfEarlierSessions(t *testing.T) {
 }
 
 func TestErrorsAppearAtTheirFields(t *testing.T) {
+	t.Parallel()
 	server, _ := startServer(t)
 	b := openBrowser(t, server)
 	b.submitForm("/auth/reset", url.Values{"email": {email}})
@@ -105,6 +111,7 @@ func TestErrorsAppearAtTheirFields(t *testing.T) {
 }
 
 func TestFailedFormKeepsTheEmailAsTextAndDropsThePassword(t *testing.T) {
+	t.Parallel()
 	server, _ := startServer(t)
 	actual := openBrowser(t, server).submitForm("/auth/authorize", url.Values{"email": {`"><b>mia`}, "password": {password}})
 	assert.Contains(t, actual.html, `value="&#34;&gt;&lt;b&gt;mia"`)
@@ -112,6 +119,7 @@ func TestFailedFormKeepsTheEmailAsTextAndDropsThePassword(t *testing.T) {
 }
 
 func TestSignInWorksWithoutRedis(t *testing.T) {
+	t.Parallel()
 	server, _ := startServer(t, apptest.WithFailingRedis(t))
 	b := openBrowser(t, server)
 	session := b.exchangeRedirect(b.submitForm("/auth/authorize", credentials))
@@ -119,6 +127,7 @@ func TestSignInWorksWithoutRedis(t *testing.T) {
 }
 
 func TestSignUpWithoutRedisSaysThatMailIsUnavailable(t *testing.T) {
+	t.Parallel()
 	server, _ := startServer(t, apptest.WithFailingRedis(t))
 	actual := openBrowser(t, server).submitForm("/auth/sign-up", newCredentials)
 	assert.Equal(t, http.StatusServiceUnavailable, actual.status)
@@ -127,6 +136,7 @@ func TestSignUpWithoutRedisSaysThatMailIsUnavailable(t *testing.T) {
 }
 
 func TestEveryAssetThatThePagesUseIsServed(t *testing.T) {
+	t.Parallel()
 	b := openBrowser(t, apptest.Start(t))
 	html := b.getPage("/auth/authorize").html
 	for name, contentType := range map[string]string{"style.css": "text/css", "logo.svg": "image/svg+xml", "inter.woff2": "font/woff2"} {

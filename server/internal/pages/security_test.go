@@ -16,6 +16,7 @@ import (
 )
 
 func TestInvalidAuthorizationRequestIsNotRedirected(t *testing.T) {
+	t.Parallel()
 	server, _ := startServer(t)
 	for _, test := range []struct{ parameter, value string }{
 		{"redirect_uri", ""},
@@ -41,6 +42,7 @@ func TestInvalidAuthorizationRequestIsNotRedirected(t *testing.T) {
 }
 
 func TestFormFromAnotherOriginIsRefused(t *testing.T) {
+	t.Parallel()
 	server, _ := startServer(t)
 	for _, test := range []struct{ header, value string }{
 		{"Origin", "https://other.example"},
@@ -57,6 +59,7 @@ func TestFormFromAnotherOriginIsRefused(t *testing.T) {
 }
 
 func TestPolicyAllowsFormsToRedirectToTheRequestingAppOnly(t *testing.T) {
+	t.Parallel()
 	const webURI = "https://preview.thenly.example:8443/auth.html"
 	server := apptest.Start(t, func(cfg *config.Config, _ *app.Dependencies) { cfg.RedirectURIs = []string{redirectURI, webURI} })
 	for uri, expectedSources := range map[string]string{
@@ -73,6 +76,7 @@ func TestPolicyAllowsFormsToRedirectToTheRequestingAppOnly(t *testing.T) {
 }
 
 func TestVerificationCookieIsRestricted(t *testing.T) {
+	t.Parallel()
 	b := openBrowser(t, apptest.Start(t))
 	b.client.CheckRedirect = func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse }
 	b.header.Set("Origin", "https://api.thenly.example")
@@ -82,6 +86,7 @@ func TestVerificationCookieIsRestricted(t *testing.T) {
 }
 
 func TestNoPageRevealsWhetherAnEmailHasAnAccount(t *testing.T) {
+	t.Parallel()
 	server, _ := startServer(t)
 	visitPages := func(address string) (pages []string) {
 		b := openBrowser(t, server)
@@ -100,6 +105,7 @@ func TestNoPageRevealsWhetherAnEmailHasAnAccount(t *testing.T) {
 }
 
 func TestPasswordAttemptsAreLimitedAcrossInstances(t *testing.T) {
+	t.Parallel()
 	server, _ := startServer(t)
 	b := openBrowser(t, server)
 	for range 10 {
@@ -113,6 +119,7 @@ func TestPasswordAttemptsAreLimitedAcrossInstances(t *testing.T) {
 }
 
 func TestOneNetworkCannotMailManyAddresses(t *testing.T) {
+	t.Parallel()
 	b := openBrowser(t, apptest.Start(t))
 	startReset := func(index int) int {
 		return b.submitForm("/auth/reset", url.Values{"email": {fmt.Sprintf("user%d@thenly.example", index)}}).status

@@ -60,10 +60,14 @@ func (b *Broker) PublishSessionEnd(userID uuid.UUID) {
 	b.publish(event{UserID: userID, IsSessionEnd: true})
 }
 
-// Subscribe returns a subscription to the user's events and a function that cancels it.
-func (b *Broker) Subscribe(userID uuid.UUID) (*Subscription, func()) {
-	subscription := b.registry.add(userID)
-	return subscription, func() { b.registry.remove(userID, subscription) }
+// Subscribe returns a subscription to the user's events, or ErrTooManySubscriptions.
+func (b *Broker) Subscribe(userID uuid.UUID) (*Subscription, error) {
+	return b.registry.add(userID)
+}
+
+// Unsubscribe ends the subscription.
+func (b *Broker) Unsubscribe(subscription *Subscription) {
+	b.registry.remove(subscription)
 }
 
 // Run exchanges events with Redis until ctx is done. It reconnects by itself.

@@ -4,7 +4,6 @@ import (
 	"context"
 	"sync"
 	"testing"
-	"time"
 
 	"github.com/alicebob/miniredis/v2"
 	"github.com/google/uuid"
@@ -70,9 +69,9 @@ func TestSubscriptionIgnoresOtherUsers(t *testing.T) {
 
 func TestUnsubscribeReleasesTheUser(t *testing.T) {
 	broker := newIdleBroker(t)
-	_, unsubscribe := broker.Subscribe(uuid.New())
+	subscription, _ := broker.Subscribe(uuid.New())
 
-	unsubscribe()
+	broker.Unsubscribe(subscription)
 
 	assert.Empty(t, broker.registry.subscriptions)
 }
@@ -86,7 +85,7 @@ func TestBrokersRecoverFromARedisRestart(t *testing.T) {
 		require.Eventually(t, func() bool {
 			sender.PublishVersion(userID, version)
 			return len(subscription.Versions()) > 0 && <-subscription.Versions() == version
-		}, 30*time.Second, 10*time.Millisecond)
+		}, testenv.Timeout, testenv.PollInterval)
 	}
 	waitForDelivery(1)
 

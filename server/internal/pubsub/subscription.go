@@ -1,13 +1,21 @@
 package pubsub
 
 import (
+	"fmt"
 	"sync"
 
 	"github.com/google/uuid"
 )
 
+// MaxSubscriptionCount bounds one user's subscriptions, and so their sockets, on one instance.
+const MaxSubscriptionCount = 32
+
+// ErrTooManySubscriptions is returned past MaxSubscriptionCount.
+var ErrTooManySubscriptions = fmt.Errorf("user already has %d subscriptions", MaxSubscriptionCount)
+
 // Subscription receives the events of one user.
 type Subscription struct {
+	userID      uuid.UUID
 	versions    chan int64
 	sessionEnds chan struct{}
 }
@@ -43,18 +51,22 @@ type registry struct {
 	subscriptions map[uuid.UUID]map[*Subscription]struct{}
 }
 
-func (r *registry) add(userID uuid.UUID) *Subscription {
+func (r *registry) add(userID uuid.UUID) (*Subscription, error) {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
+	if len(r.subscriptions[userID]) >= MaxSubscriptionCount {
+		return nil, ErrTooManySubscriptions
+	}
 	if r.subscriptions[userID] == nil {
 		r.subscriptions[userID] = map[*Subscription]struct{}{}
 	}
-	subscription := &Subscription{versions: make(chan int64, 1), sessionEnds: make(chan struct{}, 1)}
+	subscription := &Subscription{userID: userID, versions: make(chan int64, 1), sessionEnds: make(chan struct{}, 1)}
 	r.subscriptions[userID][subscription] = struct{}{}
-	return subscription
+	return subscription, nil
 }
 
-func (r *registry) remove(userID uuid.UUID, subscription *Subscription) {
+func (r *registry) remove(subscription *Subscription) {
+	userID := subscription.userID
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	delete(r.subscriptions[userID], subscription)

@@ -16,7 +16,7 @@ import (
 )
 
 const (
-	redisTimeout = 500 * time.Millisecond
+	redisTimeout = time.Second
 	// redisRetryDelay spares most requests the timeout while Redis is unreachable.
 	redisRetryDelay = 5 * time.Second
 	ipv6PrefixBits  = 64

@@ -36,6 +36,7 @@ func CreateSchema(t testing.TB) string {
 
 	query := schemaURL.Query()
 	query.Set("search_path", schema)
+	query.Set("synchronous_commit", "off")
 	schemaURL.RawQuery = query.Encode()
 	return schemaURL.String()
 }

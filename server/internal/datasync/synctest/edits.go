@@ -2,7 +2,6 @@
 package synctest
 
 import (
-	"encoding/json"
 	"maps"
 	"time"
 
@@ -73,12 +72,8 @@ func buildCreate(entityType api.EntityType, fields Fields) api.Edit {
 }
 
 func buildEdit(entityType api.EntityType, entityID uuid.UUID, operation api.EditOperation, fields Fields) api.Edit {
-	encoded, err := json.Marshal(fields)
-	if err != nil {
-		panic(err)
-	}
 	return api.Edit{
 		ID: uuid.New(), EntityType: entityType, EntityID: entityID,
-		Operation: operation, Fields: encoded, Timestamp: time.Now().UnixMilli(),
+		Operation: operation, Fields: fields, Timestamp: time.Now().UnixMilli(),
 	}
 }

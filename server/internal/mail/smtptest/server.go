@@ -15,7 +15,10 @@ import (
 	"thenly/server/internal/testenv"
 )
 
-// Server accepts every message.
+// RefusedAddress is the only recipient that a Server refuses.
+const RefusedAddress = "refused@thenly.example"
+
+// Server receives messages.
 type Server struct {
 	// Config holds the settings that reach this server.
 	Config   config.SMTP
@@ -53,9 +56,15 @@ type session struct {
 }
 
 func (session) Mail(string, *smtp.MailOptions) error { return nil }
-func (session) Rcpt(string, *smtp.RcptOptions) error { return nil }
 func (session) Reset()                               {}
 func (session) Logout() error                        { return nil }
+
+func (session) Rcpt(address string, _ *smtp.RcptOptions) error {
+	if address == RefusedAddress {
+		return &smtp.SMTPError{Code: 550, Message: "no mailbox for " + address}
+	}
+	return nil
+}
 
 func (s session) Data(reader io.Reader) error {
 	content, err := io.ReadAll(reader)
