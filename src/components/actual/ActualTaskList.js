@@ -1,8 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState } from 'react';
-import { LayoutAnimation, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import {
@@ -11,7 +10,7 @@ import {
 } from '../../store/selectors/actualSelectors';
 import { AppText } from '../../ui/AppText';
 import { FlowIllustration } from '../../ui/FlowIllustration';
-import { durations, sizes } from '../../ui/theme';
+import { sizes } from '../../ui/theme';
 import { ADD_BUTTON_CLEARANCE } from '../common/AddButton';
 import { LocationNote } from '../places/LocationNote';
 import { ActualTaskRow } from './ActualTaskRow';
@@ -20,10 +19,10 @@ import { HiddenDeadlineCard } from './HiddenDeadlineCard';
 import { listActualItems } from './listItems';
 import { SectionSubheading } from './SectionSubheading';
 import { SectionToggle } from './SectionToggle';
+import { RowTransitionContext, TransitionCell } from './TransitionCell';
+import { useRowTransition } from './useRowTransition';
 
 export const NOTHING_ACTIONABLE_MESSAGE = 'Nothing actionable — add tasks in a project.';
-
-const ROW_ANIMATION = LayoutAnimation.create(durations.medium, 'easeInEaseOut', 'opacity');
 
 function ListHeader({ isEverythingWaiting }) {
   return (
@@ -44,7 +43,7 @@ function ListHeader({ isEverythingWaiting }) {
 
 export function ActualTaskList() {
   const listRef = useRef(null);
-  const isMotionReduced = useReducedMotion();
+  const { isTransitioning, beginTransition } = useRowTransition(listRef);
   const actionableGroups = useSelector(selectActionableGroups);
   const waitingSections = useSelector(selectWaitingSections);
   const [expandedStates, setExpandedStates] = useState([]);
@@ -55,14 +54,8 @@ export function ActualTaskList() {
     [actionableGroups, waitingSections, expandedStates],
   );
 
-  const animateNextLayout = useCallback(() => {
-    if (isMotionReduced) return;
-    listRef.current?.prepareForLayoutAnimationRender();
-    LayoutAnimation.configureNext(ROW_ANIMATION);
-  }, [isMotionReduced]);
-
-  function toggleSection(state) {
-    animateNextLayout();
+  async function toggleSection(state) {
+    await beginTransition();
     setExpandedStates((states) =>
       states.includes(state) ? states.filter((other) => other !== state) : [...states, state],
     );
@@ -72,21 +65,24 @@ export function ActualTaskList() {
     if (type === 'label') return <GroupLabel groupKey={key} {...itemProps} />;
     if (type === 'subheading') return <SectionSubheading title={itemProps.title} />;
     if (type === 'toggle') return <SectionToggle {...itemProps} onToggle={toggleSection} />;
-    return <ActualTaskRow {...itemProps} onBeforeLayoutChange={animateNextLayout} />;
+    return <ActualTaskRow {...itemProps} onBeforeLayoutChange={beginTransition} />;
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      // Otherwise a task that becomes the most urgent would be inserted above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={<ListHeader isEverythingWaiting={actionableGroups.length === 0} />}
-      contentContainerStyle={styles.content}
-    />
+    <RowTransitionContext value={isTransitioning}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        CellRendererComponent={TransitionCell}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        // Otherwise a task that becomes the most urgent would be inserted above the visible area.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={<ListHeader isEverythingWaiting={actionableGroups.length === 0} />}
+        contentContainerStyle={styles.content}
+      />
+    </RowTransitionContext>
   );
 }
 

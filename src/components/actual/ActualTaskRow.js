@@ -46,7 +46,7 @@ export const ActualTaskRow = memo(function ActualTaskRow({
   useLayoutEffect(() => swipeableRef.current?.reset(), [taskId]);
 
   async function complete() {
-    onBeforeLayoutChange();
+    await onBeforeLayoutChange();
     await completeTaskView(view);
     // The row stays when the task repeats, or when the write was refused.
     setIsTicked(false);

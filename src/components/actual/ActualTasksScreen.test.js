@@ -55,7 +55,7 @@ test('a swipe completes the task', async () => {
 
   await act(() => screen.UNSAFE_getAllByType(Swipeable)[0].props.onSwipeableWillOpen('right'));
 
-  expect(listRowTitles()).toEqual(['Order']);
+  await waitFor(() => expect(listRowTitles()).toEqual(['Order']));
 });
 
 test('Undo brings a completed task back', async () => {

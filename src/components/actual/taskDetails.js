@@ -1,7 +1,13 @@
 import { formatDay, getDueUrgency } from '../../domain/dateLabels';
 import { formatFrequency } from '../../domain/recurrenceLabels';
 import { describeTaskState } from '../../domain/stateLabels';
-import { AlarmClockIcon, LockOpenIcon, MapPinIcon, RepeatIcon } from '../../ui/icons';
+import {
+  AlarmClockIcon,
+  CalendarClockIcon,
+  LockOpenIcon,
+  MapPinIcon,
+  RepeatIcon,
+} from '../../ui/icons';
 
 /** The task's own deadline says enough when it comes first. */
 function describeHiddenDeadline({ task, neededFor }, now, formats) {
@@ -18,12 +24,18 @@ function describeHiddenDeadline({ task, neededFor }, now, formats) {
 export function listTaskDetails(view, now, formats) {
   const { task, project, state, place, unlockCount } = view;
   const { recurrence } = task;
-  return [
-    { label: project.name },
-    state === 'deferred' && { label: describeTaskState(view, now, formats) },
+  const conditionDetails = [
+    state === 'deferred' && {
+      icon: CalendarClockIcon,
+      label: describeTaskState(view, now, formats),
+    },
     place && state !== 'away' && { icon: MapPinIcon, label: place.name },
     recurrence && { icon: RepeatIcon, label: formatFrequency(recurrence) },
-    unlockCount > 0 && { icon: LockOpenIcon, label: `unlocks ${unlockCount}` },
     describeHiddenDeadline(view, now, formats),
   ].filter(Boolean);
+  // The count is the least urgent detail, and would add a line beside any other.
+  const hasUnlockDetail = unlockCount > 0 && conditionDetails.length === 0;
+  return hasUnlockDetail
+    ? [{ label: project.name }, { icon: LockOpenIcon, label: `unlocks ${unlockCount}` }]
+    : [{ label: project.name }, ...conditionDetails];
 }

@@ -67,7 +67,7 @@ export function TaskSummary({ title, details, color, chip, isMuted, isDone }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   text: { flex: 1, gap: 2 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   doneTitle: { textDecorationLine: 'line-through' },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: 2 },
   detail: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 5 },

@@ -7,6 +7,7 @@ import { AppText } from '../../ui/AppText';
 import { ArrowRightToLineIcon, HouseIcon, SunIcon, SunriseIcon } from '../../ui/icons';
 import { radii } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useIsTextLarge } from '../../ui/useIsTextLarge';
 import { createThemedStyles, useColors } from '../../ui/useTheme';
 
 const ICONS = {
@@ -21,6 +22,7 @@ const FITTED_TEXT_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
 export function QuickDayButtons({ minimumDate, onSelect }) {
   const colors = useColors();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { now, formats } = useDateContext();
   const quickDays = listQuickDays(now).filter(({ day }) => !minimumDate || day >= minimumDate);
 
@@ -35,7 +37,7 @@ export function QuickDayButtons({ minimumDate, onSelect }) {
             aria-label={label}
             aria-valuetext={dateLabel}
             onPress={() => onSelect(day)}
-            style={styles.button}
+            style={[styles.button, isTextLarge && styles.wideButton]}
           >
             <Icon size={20} color={colors.primary} style={styles.icon} />
             <AppText variant="badge" color="primary" {...FITTED_TEXT_PROPS}>
@@ -52,13 +54,15 @@ export function QuickDayButtons({ minimumDate, onSelect }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     paddingVertical: 10,
     alignItems: 'center',
     borderRadius: radii.button,
     backgroundColor: colors.primarySoft,
   },
+  wideButton: { flexBasis: '40%' },
   icon: { marginBottom: 4 },
 }));

@@ -26,7 +26,7 @@ export function MapFallback({ positionSource, isLocating, onLocate, children }) 
       <AppText role="heading" variant="cardTitle" style={[styles.text, styles.title]}>
         The map isn’t available
       </AppText>
-      <AppText aria-live="polite" color="textMuted" style={styles.text}>
+      <AppText accessibilityLiveRegion="polite" color="textMuted" style={styles.text}>
         {MESSAGES[positionSource ?? 'none']}
       </AppText>
       <Button

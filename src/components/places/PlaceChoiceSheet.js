@@ -7,11 +7,12 @@ import { selectPlaces } from '../../store/selectors/recordSelectors';
 import { selectTaskView } from '../../store/selectors/viewSelectors';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
+import { IconDisc } from '../../ui/IconDisc';
 import { CheckIcon, MapIcon, PlusIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { useColors } from '../../ui/useTheme';
-import { PlaceIconDisc, PlaceRow } from './PlaceRow';
+import { PlaceRow } from './PlaceRow';
 import { useLocationOffers } from './useLocationOffers';
 
 export function PlaceChoiceSheet({ taskId, onClose }) {
@@ -52,7 +53,7 @@ export function PlaceChoiceSheet({ taskId, onClose }) {
       </AppText>
       <View role="radiogroup">
         <ListRow
-          leading={<PlaceIconDisc icon={MapIcon} tone="neutral" />}
+          leading={<IconDisc icon={MapIcon} tone="neutral" />}
           label="Anywhere"
           {...getChoiceProps(null)}
         />

@@ -1,11 +1,10 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useWriteGuard } from '../../hooks/useWriteGuard';
-import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/TextField';
 import { radii } from '../../ui/theme';
 import { createThemedStyles } from '../../ui/useTheme';
+import { WriteButton } from '../common/WriteButton';
 import { RadiusSlider } from './RadiusSlider';
 
 const MIN_BOTTOM_PADDING = 16;
@@ -19,7 +18,6 @@ export function useFormBottomInset() {
 export function PlaceForm({ form, onRadiusChangeEnd }) {
   const styles = useStyles();
   const bottomInset = useFormBottomInset();
-  const { isReadOnly, guardWrite } = useWriteGuard();
   const { values, errors, submitCount, setFieldValue, submitForm } = form;
   const isErrorShown = submitCount > 0 || values.name.trim() !== '';
 
@@ -45,12 +43,7 @@ export function PlaceForm({ form, onRadiusChangeEnd }) {
           onChangeEnd={onRadiusChangeEnd}
         />
       </ScrollView>
-      <Button
-        label="Save place"
-        isLocked={isReadOnly}
-        onPress={guardWrite(submitForm)}
-        style={styles.button}
-      />
+      <WriteButton label="Save place" onPress={submitForm} style={styles.button} />
     </View>
   );
 }

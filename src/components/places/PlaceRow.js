@@ -1,4 +1,3 @@
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { hasPosition } from '../../domain/places';
@@ -9,20 +8,9 @@ import {
 } from '../../store/selectors/placeSelectors';
 import { selectInsidePlaceIds } from '../../store/slices/deviceSlice';
 import { Badge } from '../../ui/Badge';
+import { IconDisc } from '../../ui/IconDisc';
 import { MapPinIcon, MapPinOffIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/ListRow';
-import { TONES } from '../../ui/tones';
-import { useColors } from '../../ui/useTheme';
-
-export function PlaceIconDisc({ icon: Icon, tone = 'primary' }) {
-  const colors = useColors();
-  const { fill, content } = TONES[tone];
-  return (
-    <View style={[styles.disc, { backgroundColor: colors[fill] }]}>
-      <Icon size={18} color={colors[content]} />
-    </View>
-  );
-}
 
 function getBadge({ isInactive, isInside }) {
   if (isInactive) return { label: 'Inactive', tone: 'warning' };
@@ -30,7 +18,7 @@ function getBadge({ isInactive, isInside }) {
 }
 
 /** A place with its task count and status. The remaining props are those of `ListRow`. */
-export function PlaceRow({ place, trailing, hasChevron, ...rowProps }) {
+export function PlaceRow({ place, hasChevron, ...rowProps }) {
   const taskCount = useSelector((state) => selectOpenTaskCountsByPlaceId(state).get(place.id));
   const isInside = useSelector((state) => selectInsidePlaceIds(state).includes(place.id));
   const isInactive = useSelector(selectAccessProblem) !== null || !hasPosition(place);
@@ -43,7 +31,7 @@ export function PlaceRow({ place, trailing, hasChevron, ...rowProps }) {
     <ListRow
       aria-label={[place.name, caption, badge?.label].filter(Boolean).join(', ')}
       leading={
-        <PlaceIconDisc
+        <IconDisc
           icon={isInactive ? MapPinOffIcon : MapPinIcon}
           tone={isInactive ? 'neutral' : 'primary'}
         />
@@ -51,17 +39,8 @@ export function PlaceRow({ place, trailing, hasChevron, ...rowProps }) {
       label={place.name}
       caption={caption}
       hasChevron={hasChevron && badge === null}
-      trailing={
-        <>
-          {badge && <Badge {...badge} />}
-          {trailing}
-        </>
-      }
+      badge={badge && <Badge {...badge} />}
       {...rowProps}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  disc: { width: 36, height: 36, borderRadius: 18, alignItems: 'center', justifyContent: 'center' },
-});

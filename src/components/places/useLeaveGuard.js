@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { useDialogs } from '../../hooks/useDialogs';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 
 /**
  * Asks before the close button or Android's back button discards unsaved changes. Returns a function
@@ -9,18 +9,12 @@ import { useDialogs } from '../../hooks/useDialogs';
  */
 export function useLeaveGuard(hasUnsavedChanges) {
   const navigation = useNavigation();
-  const { requestConfirmation } = useDialogs();
+  const requestDiscard = useDiscardConfirmation();
   const isFinishedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data: { action } }) => {
     const canLeave =
-      isFinishedRef.current ||
-      (await requestConfirmation({
-        title: 'Discard your changes?',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
+      isFinishedRef.current || (await requestDiscard({ title: 'Discard your changes?' }));
     if (canLeave) navigation.dispatch(action);
   });
 
