@@ -37,6 +37,24 @@
       textarea {
         field-sizing: content;
       }
+      /* The switch of react-native-web is a track, a thumb and an input. These draw it as iOS does. */
+      div:has(> input[role='switch']) {
+        width: 51px !important;
+        height: 31px !important;
+      }
+      div:has(> input[role='switch']) > div:first-child {
+        height: 100%;
+        border-radius: 16px !important;
+      }
+      div:has(+ input[role='switch']) {
+        width: 27px !important;
+        height: 27px !important;
+        margin: 2px !important;
+        background-color: #fff !important;
+      }
+      div:has(+ input[role='switch']:checked) {
+        margin-left: -29px !important;
+      }
     </style>
   </head>
   <body>

@@ -42,7 +42,8 @@ const useStyles = createThemedStyles((colors) => ({
   row: { paddingHorizontal: 0 },
   control: {
     paddingHorizontal: 12,
-    paddingVertical: 7,
+    minHeight: 44,
+    justifyContent: 'center',
     borderRadius: 8,
     backgroundColor: colors.surfaceMuted,
   },

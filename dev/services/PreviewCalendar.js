@@ -76,7 +76,7 @@ export function PreviewCalendar({ label, value, minimumDate, onChange }) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   month: { flex: 1, paddingLeft: 4 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -14 },
   weekday: { width: `${COLUMN_PERCENT}%`, paddingVertical: 6, textAlign: 'center' },
   cell: { width: `${COLUMN_PERCENT}%`, height: 44, alignItems: 'center', justifyContent: 'center' },
 });
