@@ -1,5 +1,7 @@
 package migrations
 
+// Every version is above 0. The condition on the version indexes reserves them for pulls: while a
+// table has no statistics, PostgreSQL would look up an id by reading all of its owner's entries.
 var createEntities = newSQLMigration("0002_create_entities", `
 CREATE TABLE projects (
 	owner_id         uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -13,7 +15,7 @@ CREATE TABLE projects (
 	task_count       integer NOT NULL,
 	PRIMARY KEY (owner_id, id)
 );
-CREATE INDEX ON projects (owner_id, version);
+CREATE INDEX ON projects (owner_id, version) WHERE version > 0;
 
 CREATE TABLE tasks (
 	owner_id         uuid NOT NULL,
@@ -39,7 +41,7 @@ CREATE TABLE tasks (
 	updated_at       timestamptz NOT NULL,
 	PRIMARY KEY (owner_id, id)
 );
-CREATE INDEX ON tasks (owner_id, version);
+CREATE INDEX ON tasks (owner_id, version) WHERE version > 0;
 CREATE INDEX ON tasks (project_id);
 
 CREATE TABLE dependencies (
@@ -54,7 +56,7 @@ CREATE TABLE dependencies (
 	PRIMARY KEY (owner_id, id),
 	UNIQUE (from_task_id, to_task_id, owner_id)
 );
-CREATE INDEX ON dependencies (owner_id, version);
+CREATE INDEX ON dependencies (owner_id, version) WHERE version > 0;
 CREATE INDEX ON dependencies (project_id);
 CREATE INDEX ON dependencies (to_task_id);
 
@@ -67,7 +69,7 @@ CREATE TABLE tags (
 	color            text NOT NULL,
 	PRIMARY KEY (owner_id, id)
 );
-CREATE INDEX ON tags (owner_id, version);
+CREATE INDEX ON tags (owner_id, version) WHERE version > 0;
 
 CREATE TABLE places (
 	owner_id         uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -80,7 +82,7 @@ CREATE TABLE places (
 	radius_m         integer NOT NULL,
 	PRIMARY KEY (owner_id, id)
 );
-CREATE INDEX ON places (owner_id, version);
+CREATE INDEX ON places (owner_id, version) WHERE version > 0;
 
 CREATE TABLE tombstones (
 	owner_id    uuid NOT NULL,
@@ -89,7 +91,7 @@ CREATE TABLE tombstones (
 	version     bigint NOT NULL,
 	PRIMARY KEY (owner_id, entity_id, entity_type)
 );
-CREATE INDEX ON tombstones (owner_id, version);
+CREATE INDEX ON tombstones (owner_id, version) WHERE version > 0;
 
 CREATE TABLE applied_edits (
 	owner_id   uuid NOT NULL,

@@ -3,6 +3,7 @@ package migrations_test
 import (
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
@@ -39,4 +40,11 @@ func TestDeletingAUserReachesEveryTableOfUserData(t *testing.T) {
 		) AND NOT EXISTS (
 			SELECT FROM pg_trigger WHERE tgrelid = 'users'::regclass AND tgname = 'delete_' || relname)`).Scan(&actual).Error)
 	assert.ElementsMatch(t, []string{"users", "email_verifications", "migrations"}, actual)
+}
+
+func TestIDLookupUsesThePrimaryKeyWithoutStatistics(t *testing.T) {
+	var plan string
+	explain := testenv.OpenDatabase(t).Raw("EXPLAIN SELECT title FROM tasks WHERE owner_id = ? AND id = ?", uuid.New(), uuid.New())
+	require.NoError(t, explain.Row().Scan(&plan))
+	assert.Contains(t, plan, "tasks_pkey")
 }

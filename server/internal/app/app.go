@@ -75,8 +75,3 @@ func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*Ap
 func (a *App) Close() error {
 	return errors.Join(a.Redis.Close(), database.Close(a.DB))
 }
-
-// Gin's debug mode, its default, prints unstructured lines to standard output.
-func init() {
-	gin.SetMode(gin.ReleaseMode)
-}

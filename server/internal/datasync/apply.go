@@ -115,6 +115,7 @@ func (b *batch) updateUser(edit pendingEdit) error {
 	claimFields(b.user.FieldTimestamps, edit.values, edit.Timestamp)
 	if minutes, isSet := edit.values["reminderLeadMinutes"].(float64); isSet {
 		b.user.ReminderLeadMinutes = int(minutes)
+		b.hasUserSettingChanged = true
 		b.takeNextVersion()
 	}
 	return nil

@@ -36,7 +36,8 @@ type batch struct {
 	// accountTaskCount is loaded only if the push creates a task.
 	accountTaskCount int
 
-	newTombstones []model.Tombstone
+	newTombstones         []model.Tombstone
+	hasUserSettingChanged bool
 }
 
 func newBatch(schemas map[api.EntityType]entitySchema, user *model.User, now time.Time) *batch {

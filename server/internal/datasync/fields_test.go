@@ -150,3 +150,23 @@ func TestPushIgnoresEnvelopeKeysInAnotherCase(t *testing.T) {
 
 	assert.Equal(t, http.StatusOK, response.Status)
 }
+
+func TestPullReturnsEveryFieldOfATaskAsPushed(t *testing.T) {
+	t.Parallel()
+	d := newDevice(t, apptest.Start(t))
+	task := d.createTask(synctest.Fields{
+		"notes": "Fragile", "color": "#112233", "tagIds": []any{d.tag.EntityID}, "placeId": d.place.EntityID,
+		"dueAt": "2027-02-03T10:00:00.001Z", "startAt": "2027-02-01T08:00:00.020Z", "completedAt": "2027-02-02T09:00:00.300Z",
+		"status": "done", "delegated": true, "delegatedTo": "Leo", "position": synctest.Fields{"x": 1, "y": 2},
+		"recurrence": synctest.Fields{"freq": "daily", "interval": 2, "byWeekday": nil, "until": nil, "anchor": "2027-02-03T10:00"},
+	})
+
+	pulled := d.applyAndPull(t, task).Tasks[0]
+
+	task.Fields["id"], task.Fields["updatedAt"] = task.EntityID, pulled.UpdatedAt
+	expected, err := json.Marshal(task.Fields)
+	require.NoError(t, err)
+	actual, err := json.Marshal(pulled)
+	require.NoError(t, err)
+	assert.JSONEq(t, string(expected), string(actual))
+}

@@ -50,7 +50,11 @@ const summarizeChangesSQL = `
 	FROM (SELECT *, row_number() OVER (ORDER BY version) < @lookahead AS is_in_page FROM changes) AS numbered
 	GROUP BY table_name`
 
-const firstChangesSQL = "WHERE owner_id = @owner AND version > @since ORDER BY version LIMIT @lookahead"
+const (
+	// changesCondition repeats the condition of the version indexes, so that PostgreSQL can use them.
+	changesCondition = "owner_id = @owner AND version > @since AND version > 0"
+	firstChangesSQL  = "WHERE " + changesCondition + " ORDER BY version LIMIT @lookahead"
+)
 
 // snapshotOptions makes a page's queries agree. Under READ COMMITTED, a push between two of them
 // would move rows past the cursor unseen.
@@ -94,20 +98,11 @@ func (p *Page) load(tx *gorm.DB, userID uuid.UUID, since int64, limit int) error
 	if err := tx.Raw(summarizeChangesSQL, parameters).Find(&summaries).Error; err != nil {
 		return err
 	}
-	rowsByTableName := map[string]any{
-		"projects":     &p.Projects,
-		"tasks":        &p.Tasks,
-		"dependencies": &p.Dependencies,
-		"tags":         &p.Tags,
-		"places":       &p.Places,
-		"tombstones":   &p.Tombstones,
-	}
 	var lastVersion int64
 	for _, summary := range summaries {
 		lastVersion, p.HasMore = max(lastVersion, summary.LastVersion), p.HasMore || summary.HasMore
-		err := tx.Where("owner_id = ? AND version > ? AND version <= ?", userID, since, summary.LastVersion).
-			Order("version").Find(rowsByTableName[summary.TableName]).Error
-		if err != nil {
+		query := tx.Where(changesCondition, parameters).Where("version <= ?", summary.LastVersion).Order("version")
+		if err := p.loadRows(query, summary.TableName); err != nil {
 			return err
 		}
 	}
@@ -115,4 +110,18 @@ func (p *Page) load(tx *gorm.DB, userID uuid.UUID, since int64, limit int) error
 		p.Cursor = lastVersion
 	}
 	return nil
+}
+
+func (p *Page) loadRows(query *gorm.DB, tableName string) (err error) {
+	if tableName == "tasks" {
+		p.Tasks, err = findTasks(query)
+		return err
+	}
+	return query.Find(map[string]any{
+		"projects":     &p.Projects,
+		"dependencies": &p.Dependencies,
+		"tags":         &p.Tags,
+		"places":       &p.Places,
+		"tombstones":   &p.Tombstones,
+	}[tableName]).Error
 }

@@ -21,11 +21,14 @@ func (b *batch) save(tx *gorm.DB) error {
 	if err := b.runCascades(tx, deletedIDs); err != nil {
 		return err
 	}
-	return tx.Model(b.user).UpdateColumns(map[string]any{
-		"version":               b.user.Version,
-		"reminder_lead_minutes": b.user.ReminderLeadMinutes,
-		"field_timestamps":      b.user.FieldTimestamps,
-	}).Error
+	return b.saveUser(tx)
+}
+
+func (b *batch) saveUser(tx *gorm.DB) error {
+	if b.hasUserSettingChanged {
+		return tx.Model(b.user).Select("version", "reminder_lead_minutes", "field_timestamps").Updates(b.user).Error
+	}
+	return tx.Exec("UPDATE users SET version = ? WHERE id = ?", b.user.Version, b.user.ID).Error
 }
 
 func (b *batch) saveDeletions(tx *gorm.DB) (map[api.EntityType]model.UUIDArray, error) {

@@ -26,8 +26,8 @@ const (
 // columnValues maps column names to values that encoding/json can write.
 type columnValues map[string]any
 
-// encodeRows returns a JSON array of objects. json.Marshal would copy and sort every row's keys,
-// which takes several times as long.
+// encodeRows returns a JSON array of new rows, without their null columns. json.Marshal would copy
+// and sort every row's keys.
 func encodeRows(rows []columnValues) (string, error) {
 	var buffer bytes.Buffer
 	encoder := json.NewEncoder(&buffer)
@@ -38,6 +38,9 @@ func encodeRows(rows []columnValues) (string, error) {
 		}
 		separator := `{"`
 		for name, value := range row {
+			if value == nil {
+				continue
+			}
 			buffer.WriteString(separator)
 			buffer.WriteString(name)
 			buffer.WriteString(`":`)
