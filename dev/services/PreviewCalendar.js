@@ -54,7 +54,13 @@ export function PreviewCalendar({ label, value, minimumDate, onChange }) {
       </View>
       <View style={styles.grid}>
         {WEEKDAY_NAMES.map((name) => (
-          <AppText key={name} variant="sectionLabel" color="textMuted" style={styles.weekday}>
+          <AppText
+            key={name}
+            variant="sectionLabel"
+            color="textMuted"
+            maxFontSizeMultiplier={1.2}
+            style={styles.weekday}
+          >
             {name.slice(0, 3)}
           </AppText>
         ))}

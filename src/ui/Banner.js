@@ -4,12 +4,17 @@ import { AppText } from './AppText';
 import { radii, sizes } from './theme';
 import { TONES } from './tones';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 import { useColors } from './useTheme';
+
+// A banner often stands outside the scrolling content, and must leave room for it.
+const MAX_FONT_SCALE = 1.5;
 
 /** With `onPress`, the whole banner is a button, and `actionLabel` says what it does. */
 export function Banner({ icon: Icon, message, tone = 'warning', actionLabel, onPress, style }) {
   const colors = useColors();
   const { fill, content } = TONES[tone];
+  const isStacked = useIsTextLarge();
   const Container = onPress ? Touchable : View;
   return (
     <Container
@@ -18,14 +23,26 @@ export function Banner({ icon: Icon, message, tone = 'warning', actionLabel, onP
       style={[styles.banner, { backgroundColor: colors[fill] }, style]}
     >
       <Icon size={18} color={colors[content]} />
-      <AppText variant="captionStrong" color={content} style={styles.message}>
-        {message}
-      </AppText>
-      {actionLabel && (
-        <AppText variant="chip" color={content}>
-          {actionLabel}
+      <View style={[styles.text, !isStacked && styles.inlineText]}>
+        <AppText
+          variant="captionStrong"
+          color={content}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={!isStacked && styles.inlineMessage}
+        >
+          {message}
         </AppText>
-      )}
+        {actionLabel && (
+          <AppText
+            variant="chip"
+            color={content}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={isStacked && styles.stackedAction}
+          >
+            {actionLabel}
+          </AppText>
+        )}
+      </View>
     </Container>
   );
 }
@@ -40,5 +57,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
   },
-  message: { flex: 1 },
+  text: { flex: 1, columnGap: 10, rowGap: 4 },
+  inlineText: { flexDirection: 'row', alignItems: 'center' },
+  inlineMessage: { flex: 1 },
+  stackedAction: { textDecorationLine: 'underline' },
 });

@@ -5,10 +5,10 @@ import { FlowIllustration } from './FlowIllustration';
 import { IconDisc } from './IconDisc';
 
 /** Fills the space that it is given. `children` are the buttons that offer the next step. */
-export function EmptyState({ icon, title, message, children }) {
+export function EmptyState({ icon, tone, title, message, children }) {
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      {icon ? <IconDisc icon={icon} size={76} /> : <FlowIllustration />}
+      {icon ? <IconDisc icon={icon} size={76} tone={tone} /> : <FlowIllustration />}
       <View style={styles.text}>
         <AppText role="heading" variant="cardTitle" style={styles.centered}>
           {title}

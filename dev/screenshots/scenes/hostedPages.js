@@ -1,5 +1,5 @@
 function followLink(page, name) {
-  return page.getByRole('link', { name }).tap();
+  return Promise.all([page.waitForEvent('load'), page.getByRole('link', { name }).tap()]);
 }
 
 async function submitForm(page, values) {

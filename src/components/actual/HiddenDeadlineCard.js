@@ -12,11 +12,13 @@ import { AlarmClockIcon, ChevronRightIcon } from '../../ui/icons';
 import { radii } from '../../ui/theme';
 import { TONES } from '../../ui/tones';
 import { Touchable } from '../../ui/Touchable';
+import { useIsTextLarge } from '../../ui/useIsTextLarge';
 import { useColors } from '../../ui/useTheme';
 
 /** Names the most urgent blocked task, which the list itself never shows, and opens its chain. */
 export function HiddenDeadlineCard() {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const navigation = useNavigation();
   const { now, formats } = useDateContext();
   const deadlineViews = useSelector(selectHiddenDeadlines);
@@ -39,10 +41,10 @@ export function HiddenDeadlineCard() {
         <AppText variant="sectionLabel" color={content}>
           {isOverdue ? 'Overdue' : `Due ${formatDay(dueAt, now, formats)}`}, but still waiting
         </AppText>
-        <AppText variant="row" numberOfLines={2}>
+        <AppText variant="row" numberOfLines={isTextLarge ? 4 : 2}>
           {title}
         </AppText>
-        <AppText variant="caption" color={content} numberOfLines={1}>
+        <AppText variant="caption" color={content} numberOfLines={isTextLarge ? 2 : 1}>
           {describeTaskState(view, now, formats)}
         </AppText>
         {otherCount > 0 && (

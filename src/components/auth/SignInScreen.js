@@ -49,10 +49,10 @@ export function SignInScreen() {
       >
         <View style={styles.introduction}>
           <Logo size={96} />
-          <AppText role="heading" variant="display" style={styles.name}>
+          <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.name}>
             Thenly
           </AppText>
-          <AppText color="textMuted" style={styles.tagline}>
+          <AppText color="textMuted" maxFontSizeMultiplier={1.5} style={styles.tagline}>
             First this, then that.{'\n'}See only what you can do now.
           </AppText>
           {height >= MIN_HEIGHT_FOR_ILLUSTRATION && (

@@ -10,7 +10,7 @@ import { selectNotice } from '../../store/slices/noticeSlice';
 import { FloatingButton } from '../../ui/FloatingButton';
 import { durations, sizes } from '../../ui/theme';
 
-const TOAST_CLEARANCE = 80;
+const TOAST_CLEARANCE = 92;
 
 /** The bottom padding that lets a list's last row scroll clear of the button. */
 export const ADD_BUTTON_CLEARANCE = sizes.floatingButton + 2 * sizes.screenMargin;

@@ -6,7 +6,7 @@ import { Screen } from '../../ui/Screen';
 export function FailureScreen({ title, message, actionLabel, onAction }) {
   return (
     <Screen>
-      <EmptyState icon={TriangleAlertIcon} title={title} message={message}>
+      <EmptyState icon={TriangleAlertIcon} tone="warning" title={title} message={message}>
         <Button label={actionLabel} onPress={onAction} />
       </EmptyState>
     </Screen>

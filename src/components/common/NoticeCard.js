@@ -6,6 +6,9 @@ import { fonts, radii, sizes } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { createThemedStyles, useColors } from '../../ui/useTheme';
 
+// The bar floats over the screen, and must leave most of it visible.
+const MAX_FONT_SCALE = 1.3;
+
 const ICONS = {
   success: CircleCheckIcon,
   info: InfoIcon,
@@ -20,7 +23,7 @@ function Message({ message, emphasis }) {
   return (
     <>
       {message.slice(0, emphasisIndex)}
-      <AppText color="onToast" style={styles.emphasis}>
+      <AppText color="onToast" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.emphasis}>
         {emphasis}
       </AppText>
       {message.slice(emphasisIndex + emphasis.length)}
@@ -36,12 +39,17 @@ export function NoticeCard({ kind, icon, message, emphasis, actionLabel, onActio
   return (
     <View style={styles.card}>
       <Icon size={20} color={kind === 'error' ? colors.toastDanger : colors.toastAccent} />
-      <AppText color="onToast" numberOfLines={kind === 'error' ? 5 : 2} style={styles.message}>
+      <AppText
+        color="onToast"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        numberOfLines={kind === 'error' ? 5 : 3}
+        style={styles.message}
+      >
         <Message message={message} emphasis={emphasis} />
       </AppText>
       {actionLabel && (
         <Touchable onPress={onAction} style={styles.action}>
-          <AppText variant="button" color="toastAccent">
+          <AppText variant="button" color="toastAccent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {actionLabel}
           </AppText>
         </Touchable>
@@ -64,9 +72,10 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.toast,
     boxShadow: '0 8px 20px #00000033',
   },
-  message: { flex: 1, paddingVertical: 10 },
+  message: { flex: 1, marginVertical: 10 },
   emphasis: { fontFamily: fonts.bold },
   action: {
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     marginRight: -16,
     paddingLeft: 8,

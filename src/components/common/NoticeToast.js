@@ -1,18 +1,22 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { undoNotice } from '../../store/actions/writeActions';
 import { noticeClosed, selectNotice } from '../../store/slices/noticeSlice';
-import { sizes } from '../../ui/theme';
+import { durations, sizes } from '../../ui/theme';
 import { NoticeCard } from './NoticeCard';
 
 const NOTICE_DURATION = 5000;
 // Clears the tab bar, and the floating button or bottom button of the other screens.
 const BOTTOM_CLEARANCE = 68;
+
+const SLIDE_ANIMATION = { type: 'timing', duration: durations.medium };
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 const TOAST_CONFIG = {
   notice: ({ isVisible, props }) => (
@@ -26,6 +30,7 @@ const TOAST_CONFIG = {
 export function NoticeToast() {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const notice = useSelector(selectNotice);
 
   useEffect(() => {
@@ -66,6 +71,7 @@ export function NoticeToast() {
         // Until the first notice, the default type would mount an unlabelled button off the screen.
         type="notice"
         position="bottom"
+        animationConfig={isMotionReduced ? NO_ANIMATION : SLIDE_ANIMATION}
         autoHide={false}
         avoidKeyboard={false}
         bottomOffset={bottomOffset}

@@ -2,16 +2,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../ui/AppText';
 
+// The sheet does not scroll, and must leave the selected node visible.
+const MAX_FONT_SCALE = 1.4;
+
 /** The title of a selection, above an icon and a line that describes it. */
 export function SheetSummary({ title, icon, description }) {
   return (
     <View style={styles.summary}>
-      <AppText variant="cardTitle" numberOfLines={2}>
+      <AppText variant="cardTitle" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {title}
       </AppText>
       <View style={styles.descriptionRow}>
         {icon}
-        <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.description}>
+        <AppText
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.description}
+        >
           {description}
         </AppText>
       </View>

@@ -30,6 +30,8 @@ export function TabNavigator() {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textMuted,
+        // The bar's height is fixed, so larger labels would be cut off.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 14 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2, elevation: 0 },

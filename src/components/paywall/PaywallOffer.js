@@ -9,27 +9,30 @@ import { useRemainingTrialDays } from './useRemainingTrialDays';
 
 const MIN_HEIGHT_FOR_LOGO = 700;
 
-export function PaywallOffer() {
+export function PaywallOffer({ footer }) {
   const { height } = useWindowDimensions();
   const remainingDays = useRemainingTrialDays();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <View style={styles.introduction}>
-        {height >= MIN_HEIGHT_FOR_LOGO && (
-          <View style={styles.logo}>
-            <Logo size={76} />
-          </View>
-        )}
-        <AppText role="heading" variant="screenTitle" maxFontSizeMultiplier={1.5}>
-          Keep planning
-        </AppText>
-        <AppText color="textMuted" style={styles.message}>
-          {remainingDays > 0
-            ? `${formatCount(remainingDays, 'day')} left in your trial. After that, your plans become read-only.`
-            : 'Your trial has ended. You can still view, print and export everything.'}
-        </AppText>
+    <ScrollView>
+      <View style={styles.content}>
+        <View style={styles.introduction}>
+          {height >= MIN_HEIGHT_FOR_LOGO && (
+            <View style={styles.logo}>
+              <Logo size={76} />
+            </View>
+          )}
+          <AppText role="heading" variant="screenTitle" maxFontSizeMultiplier={1.3}>
+            Keep planning
+          </AppText>
+          <AppText color="textMuted" style={styles.message}>
+            {remainingDays > 0
+              ? `${formatCount(remainingDays, 'day')} left in your trial. After that, your plans become read-only.`
+              : 'Your trial has ended. You can still view, print and export everything.'}
+          </AppText>
+        </View>
+        <BenefitsCard />
       </View>
-      <BenefitsCard />
+      {footer}
     </ScrollView>
   );
 }

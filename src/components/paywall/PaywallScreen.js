@@ -8,6 +8,7 @@ import { IconButton } from '../../ui/IconButton';
 import { XIcon } from '../../ui/icons';
 import { Screen } from '../../ui/Screen';
 import { sizes } from '../../ui/theme';
+import { useIsTextLarge } from '../../ui/useIsTextLarge';
 import { PaywallOffer } from './PaywallOffer';
 import { PurchaseControls } from './PurchaseControls';
 import { PurchaseSuccess } from './PurchaseSuccess';
@@ -16,6 +17,14 @@ export function PaywallScreen({ navigation }) {
   const insets = useSafeAreaInsets();
   const isPurchased = useSelector(selectEntitlement) === 'purchased';
   const closePaywall = () => navigation.goBack();
+  // At large text sizes, a fixed footer would leave no room for the offer.
+  const isFooterScrolled = useIsTextLarge() && !isPurchased;
+
+  const footer = (
+    <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, 16) }]}>
+      {isPurchased ? <Button label="Continue" onPress={closePaywall} /> : <PurchaseControls />}
+    </View>
+  );
 
   return (
     <Screen>
@@ -27,10 +36,8 @@ export function PaywallScreen({ navigation }) {
         onPress={closePaywall}
         style={styles.closeButton}
       />
-      {isPurchased ? <PurchaseSuccess /> : <PaywallOffer />}
-      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, 16) }]}>
-        {isPurchased ? <Button label="Continue" onPress={closePaywall} /> : <PurchaseControls />}
-      </View>
+      {isPurchased ? <PurchaseSuccess /> : <PaywallOffer footer={isFooterScrolled && footer} />}
+      {!isFooterScrolled && footer}
     </Screen>
   );
 }

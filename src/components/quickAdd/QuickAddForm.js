@@ -68,7 +68,7 @@ export function QuickAddForm({ projectId, links, onUnsavedTextChange, onAdded })
             isInSheet
             autoFocus
             multiline
-            placeholder="Call plumber tomorrow 9am"
+            placeholder="Call Sam tomorrow 9am"
             returnKeyType="next"
             submitBehavior={isOutline ? 'newline' : 'submit'}
             value={text}

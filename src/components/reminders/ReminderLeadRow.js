@@ -2,18 +2,16 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { describeLeadTime } from '../../domain/reminderLabels';
-import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { setReminderLeadMinutes } from '../../store/actions/reminderActions';
 import { selectReminderLeadMinutes } from '../../store/selectors/reminderSelectors';
 import { BellIcon } from '../../ui/icons';
-import { ListRow } from '../../ui/ListRow';
 import { MenuSheet } from '../../ui/MenuSheet';
+import { FieldRow } from '../common/FieldRow';
 
 const LEAD_MINUTE_CHOICES = [0, 5, 15, 30, 60, 120, 1440, 2880];
 
 export function ReminderLeadRow() {
   const dispatch = useDispatch();
-  const { isReadOnly, guardWrite } = useWriteGuard();
   const leadMinutes = useSelector(selectReminderLeadMinutes);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -25,13 +23,11 @@ export function ReminderLeadRow() {
 
   return (
     <>
-      <ListRow
+      <FieldRow
         icon={BellIcon}
         label="Remind me"
         value={describeLeadTime(leadMinutes)}
-        hasChevron
-        isLocked={isReadOnly}
-        onPress={guardWrite(() => setIsSheetOpen(true))}
+        onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <MenuSheet title="Remind me" items={items} onClose={() => setIsSheetOpen(false)} />

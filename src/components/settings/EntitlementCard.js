@@ -17,6 +17,7 @@ import { Button } from '../../ui/Button';
 import { CircleCheckIcon } from '../../ui/icons';
 import { radii, sizes } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useIsTextLarge } from '../../ui/useIsTextLarge';
 import { createThemedStyles, useColors } from '../../ui/useTheme';
 import { OUTCOME_BANNERS } from '../paywall/outcomeBanners';
 import { useRemainingTrialDays } from '../paywall/useRemainingTrialDays';
@@ -41,6 +42,7 @@ function TrialCard() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const styles = useStyles();
+  const isStacked = useIsTextLarge();
   const remainingDays = useRemainingTrialDays();
   const isRestoring = useSelector(selectPurchaseActivity) === 'restoring';
   const title =
@@ -59,7 +61,7 @@ function TrialCard() {
   }
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isStacked && styles.stackedCard]}>
       <View style={styles.text}>
         <AppText variant="button" style={styles.trialTitle}>
           {title}
@@ -79,7 +81,7 @@ function TrialCard() {
         label="Buy"
         isCompact
         onPress={() => navigation.navigate('Paywall')}
-        style={styles.buyButton}
+        style={[styles.buyButton, isStacked && styles.stackedButton]}
       />
     </View>
   );
@@ -106,7 +108,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.card,
     backgroundColor: colors.primarySoft,
   },
-  text: { flex: 1, gap: 2 },
+  stackedCard: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
   purchasedText: { paddingVertical: 18 },
   trialTitle: { paddingTop: 18 },
   // The target is taller than its text, and reaches up over the line above.
@@ -118,4 +121,5 @@ const useStyles = createThemedStyles((colors) => ({
     alignSelf: 'flex-start',
   },
   buyButton: { marginVertical: 16 },
+  stackedButton: { marginTop: 0 },
 }));

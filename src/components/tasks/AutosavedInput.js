@@ -11,20 +11,31 @@ import { Touchable } from '../../ui/Touchable';
  * The input of a `useAutosavedField` result, with its error. In read-only mode it is text that
  * leads to the Paywall.
  */
-export function AutosavedInput({ field, variant, style, ...inputProps }) {
+export function AutosavedInput({
+  field,
+  variant,
+  maxFontSizeMultiplier = 2,
+  style,
+  ...inputProps
+}) {
   const { isReadOnly, guardWrite } = useWriteGuard();
   const { value } = field.inputProps;
   return (
     <View>
       {isReadOnly ? (
         <Touchable onPress={guardWrite(field.finishEditing)} style={[styles.input, style]}>
-          <AppText variant={variant} color={value ? 'text' : 'textMuted'}>
+          <AppText
+            variant={variant}
+            color={value ? 'text' : 'textMuted'}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+          >
             {value || inputProps.placeholder}
           </AppText>
         </Touchable>
       ) : (
         <PlainInput
           multiline
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           scrollEnabled={false}
           textAlignVertical="top"
           style={[typography[variant], styles.input, style]}

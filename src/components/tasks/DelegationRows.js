@@ -7,7 +7,7 @@ import { updateTask } from '../../store/actions/taskActions';
 import { UserRoundIcon } from '../../ui/icons';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { TextField } from '../../ui/TextField';
-import { FieldRow } from './FieldRow';
+import { FieldRow } from '../common/FieldRow';
 import { useAutosavedField } from './useAutosavedField';
 
 export function DelegationRows({ task }) {

@@ -12,10 +12,10 @@ import { updateTask } from '../../store/actions/taskActions';
 import { Divider } from '../../ui/Card';
 import { CalendarIcon, HourglassIcon, RepeatIcon, SkipForwardIcon } from '../../ui/icons';
 import { DueChip } from '../common/DueChip';
+import { FieldRow } from '../common/FieldRow';
 import { DueSheet } from '../dates/DueSheet';
 import { RecurrenceSheet } from '../dates/RecurrenceSheet';
 import { StartSheet } from '../dates/StartSheet';
-import { FieldRow } from './FieldRow';
 
 function SkipRow({ task }) {
   const dispatch = useDispatch();

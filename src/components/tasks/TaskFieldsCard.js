@@ -4,10 +4,10 @@ import { useSelector } from 'react-redux';
 import { selectTagsById } from '../../store/selectors/recordSelectors';
 import { Card } from '../../ui/Card';
 import { MapPinIcon, TagIcon } from '../../ui/icons';
+import { FieldRow } from '../common/FieldRow';
 import { PlaceChoiceSheet } from '../places/PlaceChoiceSheet';
 import { TagPickerSheet } from '../tags/TagPickerSheet';
 import { DelegationRows } from './DelegationRows';
-import { FieldRow } from './FieldRow';
 import { ScheduleRows } from './ScheduleRows';
 
 /** A task's dates, place, tags and delegation. */

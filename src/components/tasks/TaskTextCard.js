@@ -21,6 +21,7 @@ function TitleInput({ task }) {
       label="Title"
       placeholder="Title"
       variant="heading"
+      maxFontSizeMultiplier={1.5}
       {...SINGLE_LINE_PROPS}
     />
   );
