@@ -1,12 +1,10 @@
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 import RCTNetworking from 'react-native/Libraries/Network/RCTNetworking';
-import XMLHttpRequest from 'react-native/Libraries/Network/XMLHttpRequest';
-import WebSocket from 'react-native/Libraries/WebSocket/WebSocket';
 
 import { NetworkError } from '../sync/errors';
 import { createServer } from './server';
 
-// React Native's own XMLHttpRequest and WebSocket run here, on mocked native modules.
+// React Native's XMLHttpRequest, WebSocket and AbortController run here, on mocked native modules.
 jest.mock('react-native/Libraries/Network/RCTNetworking', () => ({
   __esModule: true,
   default: {
@@ -19,7 +17,13 @@ jest.mock('react-native/Libraries/Network/RCTNetworking', () => ({
 
 const server = createServer('https://api.thenly.example');
 
-beforeAll(() => Object.assign(globalThis, { XMLHttpRequest, WebSocket }));
+beforeAll(() => {
+  const { URL, URLSearchParams } = globalThis;
+  jest.requireActual('react-native/Libraries/Core/setUpXHR');
+  // On the phone, Expo replaces these two afterwards.
+  Object.assign(globalThis, { URL, URLSearchParams });
+});
+
 beforeEach(() => jest.clearAllMocks());
 
 describe('a request', () => {
@@ -88,8 +92,6 @@ describe('a request', () => {
   });
 
   test('is cancelled by its signal', async () => {
-    // React Native's polyfill, which has neither `reason` nor `throwIfAborted`.
-    const { AbortController } = jest.requireActual('abort-controller/dist/abort-controller');
     const abortController = new AbortController();
     const { result } = await startRequest(abortController.signal);
 
