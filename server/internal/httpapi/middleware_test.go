@@ -8,6 +8,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"thenly/server/internal/api"
 	"thenly/server/internal/app"
@@ -30,7 +31,7 @@ func TestLogHoldsNothingThatTheClientSent(t *testing.T) {
 	server.SendJSON(t, http.MethodGet, "/private", token, nil)
 	server.SendJSON(t, http.MethodGet, "/sync?since=private", token, nil)
 	server.SendJSON(t, http.MethodPost, "/auth/refresh", "", api.RefreshTokenRequest{RefreshToken: "private"})
-	assert.NoError(t, server.DB.Exec("ALTER TABLE tags ADD CHECK (false)").Error)
+	require.NoError(t, server.DB.Exec("ALTER TABLE tags ADD CHECK (false)").Error)
 	server.SendJSON(t, http.MethodPost, "/sync", token, push)
 	server.Stop()
 
