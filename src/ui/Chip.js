@@ -28,7 +28,13 @@ export function Chip({
       <View style={[styles.pill, isSelected && styles.selected]}>
         {dotColor && <ColorDot color={dotColor} />}
         {Icon && <Icon size={15} color={colors[contentColor]} />}
-        <AppText variant="chip" color={contentColor} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="chip"
+          color={contentColor}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.6}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {TrailingIcon && <TrailingIcon size={15} color={colors[contentColor]} />}

@@ -101,7 +101,13 @@ export function Sheet({
 
   const heading = title && (
     <View style={styles.heading}>
-      <AppText role="heading" variant="cardTitle" numberOfLines={3} style={styles.title}>
+      <AppText
+        role="heading"
+        variant="cardTitle"
+        numberOfLines={3}
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {closeLabel && (

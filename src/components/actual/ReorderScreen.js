@@ -74,7 +74,7 @@ export function ReorderScreen({ navigation }) {
   return (
     <Screen>
       <StackHeader title="Reorder" isModal onBack={navigation.goBack} />
-      <AppText color="textMuted" style={styles.hint}>
+      <AppText color="textMuted" maxFontSizeMultiplier={1.5} style={styles.hint}>
         Hold a task and drag it. Tasks with a due date always come first.
       </AppText>
       <ReorderableList

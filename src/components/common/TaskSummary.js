@@ -8,19 +8,13 @@ import { useColors } from '../../ui/useTheme';
 /** Below this width, relative to the text size, the caption needs the space under the chip. */
 const NARROW_WIDTH = 350;
 
-function Detail({ icon: Icon, label, suffix, color = 'textMuted', dotColor, ellipsizeMode }) {
+function Detail({ icon: Icon, label, suffix, color = 'textMuted', dotColor, ...textProps }) {
   const colors = useColors();
   return (
     <View style={styles.detail}>
       {dotColor && <ColorDot color={dotColor} />}
       {Icon && <Icon size={13} color={colors[color]} />}
-      <AppText
-        variant="caption"
-        color={color}
-        numberOfLines={1}
-        ellipsizeMode={ellipsizeMode}
-        style={styles.detailLabel}
-      >
+      <AppText variant="caption" color={color} style={styles.detailLabel} {...textProps}>
         {label}
       </AppText>
       {suffix && (
@@ -54,7 +48,12 @@ export function TaskSummary({ title, details, color, chip, isMuted, isDone }) {
         </View>
         <View style={styles.details}>
           {details.map((detail, index) => (
-            <Detail key={index} dotColor={index === 0 ? color : undefined} {...detail} />
+            <Detail
+              key={index}
+              dotColor={index === 0 ? color : undefined}
+              numberOfLines={isStacked ? 2 : 1}
+              {...detail}
+            />
           ))}
         </View>
         {isStacked && chip && <View style={styles.stackedChip}>{chip}</View>}

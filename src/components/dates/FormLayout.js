@@ -19,7 +19,12 @@ export function FormLayout({
   return (
     <>
       <View style={styles.header}>
-        <AppText role="heading" variant="cardTitle" style={styles.title}>
+        <AppText
+          role="heading"
+          variant="cardTitle"
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <Button label="Save" isCompact isDisabled={!canSave} onPress={onSave} />

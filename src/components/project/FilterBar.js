@@ -16,7 +16,7 @@ export function FilterBar({ tags, filter, onToggleTag, onClearTags, onShowComple
     >
       {filter.isCompletedHidden && (
         <Chip
-          label="Done hidden"
+          label="Completed hidden"
           accessibilityHint="Shows completed tasks"
           isSelected
           trailingIcon={XIcon}
