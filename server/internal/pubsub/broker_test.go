@@ -2,10 +2,10 @@ package pubsub
 
 import (
 	"context"
+	"net"
 	"sync"
 	"testing"
 
-	"github.com/alicebob/miniredis/v2"
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/assert"
@@ -20,17 +20,29 @@ func newIdleBroker(t *testing.T) *Broker {
 	return NewBroker(nil, "test", testenv.NewLogger(t))
 }
 
-func startBroker(t *testing.T, redisAddress string) *Broker {
+// startBroker stores each of the broker's Redis connections as a key of connections.
+func startBroker(t *testing.T, prefix string, connections *sync.Map) *Broker {
 	t.Helper()
-	client := redis.NewClient(&redis.Options{Addr: redisAddress})
-	broker := NewBroker(client, "test", testenv.NewLogger(t))
+	options, err := redis.ParseURL(testenv.GetRedisURL())
+	require.NoError(t, err)
+	dial := redis.NewDialer(options)
+	options.Dialer = func(ctx context.Context, network, address string) (net.Conn, error) {
+		connection, err := dial(ctx, network, address)
+		if err == nil {
+			connections.Store(connection, nil)
+		}
+		return connection, err
+	}
+	client := redis.NewClient(options)
+	broker := NewBroker(client, prefix, testenv.NewLogger(t))
 	ctx, cancel := context.WithCancel(t.Context())
 	var group sync.WaitGroup
 	group.Go(func() { broker.Run(ctx) })
 	t.Cleanup(func() {
 		cancel()
 		group.Wait()
-		assert.NoError(t, client.Close())
+		// The test has closed some of the client's connections already.
+		_ = client.Close()
 	})
 	return broker
 }
@@ -76,10 +88,10 @@ func TestUnsubscribeReleasesTheUser(t *testing.T) {
 	assert.Empty(t, broker.registry.subscriptions)
 }
 
-// This test stops its Redis, so it cannot use the shared one.
-func TestBrokersRecoverFromARedisRestart(t *testing.T) {
-	redisServer, userID := miniredis.RunT(t), uuid.New()
-	sender, receiver := startBroker(t, redisServer.Addr()), startBroker(t, redisServer.Addr())
+func TestBrokersRecoverFromLostConnections(t *testing.T) {
+	_, prefix := testenv.OpenRedis(t)
+	userID, connections := uuid.New(), &sync.Map{}
+	sender, receiver := startBroker(t, prefix, connections), startBroker(t, prefix, connections)
 	subscription, _ := receiver.Subscribe(userID)
 	waitForDelivery := func(version int64) {
 		require.Eventually(t, func() bool {
@@ -89,8 +101,9 @@ func TestBrokersRecoverFromARedisRestart(t *testing.T) {
 	}
 	waitForDelivery(1)
 
-	redisServer.Close()
-	require.NoError(t, redisServer.Restart())
+	for connection := range connections.Range {
+		_ = connection.(net.Conn).Close()
+	}
 
 	waitForDelivery(2)
 }
