@@ -1,5 +1,6 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
+import { createDependency } from '../../src/store/actions/dependencyActions';
 import { undoNotice } from '../../src/store/actions/writeActions';
 import { noticeClosed, selectNotice } from '../../src/store/slices/noticeSlice';
 import { drawActionInputs, USER_ACTIONS } from './userActions';
@@ -25,6 +26,20 @@ async function makeEdit(context) {
   const action = USER_ACTIONS[actionName].createAction(drawActionInputs(device, random));
   if (action) performAction(context, action);
   return actionName;
+}
+
+/** Two devices link the same tasks, each before it can hear of the other's link. */
+function linkBothWays(context) {
+  const { device, devices, random } = context;
+  const tasks = device.listRecords().filter(({ entityType }) => entityType === 'task');
+  const task = random.drawItem(tasks);
+  const otherTask = random.drawItem(
+    tasks.filter((each) => each !== task && each.projectId === task.projectId),
+  );
+  if (otherTask === undefined) return;
+  const otherDevice = random.drawItem(devices.filter((each) => each !== device));
+  performAction(context, createDependency(task.id, otherTask.id));
+  performAction({ ...context, device: otherDevice }, createDependency(otherTask.id, task.id));
 }
 
 function undoLatestAction(context) {
@@ -95,6 +110,7 @@ export function runTimers() {
 /** What can happen next. `run` may return a detail for the trace. */
 export const STEPS = {
   makeEdit: { weight: 84, run: makeEdit },
+  linkBothWays: { weight: 6, run: linkBothWays },
   undoLatestAction: { weight: 16, run: undoLatestAction },
   closeNotice: { weight: 8, run: closeNotice },
   deliverMessages: { weight: 48, run: deliverMessages },
