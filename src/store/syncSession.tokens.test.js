@@ -116,6 +116,15 @@ test('a 401 that ends in sign-in keeps the queue, which is sent after it', async
   expect(await listServerTitles(device, projectId)).toEqual(['Renamed']);
 });
 
+test('an ended session leaves none of the pulled records on the phone', async () => {
+  const { device } = await startSyncedDevice({ tasks: ['A'] });
+
+  device.backend.api.endSessions(TEST_EMAIL);
+  await device.sync();
+
+  expect(device.services.database.selectRows('SELECT * FROM records', [])).toEqual([]);
+});
+
 test('a refresh that is answered after sign-out stores no tokens', async () => {
   const device = await createDevice();
   expireAccessToken(device);

@@ -7,17 +7,17 @@ import { createHistory } from './history';
 import { createSimulatedDevice } from './simulatedDevice';
 import { CLOCK_ERRORS, closeNotice, performAction, runTimers, STEPS } from './steps';
 
-// Later edits would hide a wrong merge, so the devices settle and are checked several times.
+// Later edits would hide a wrong merge, so the devices become idle and are checked several times.
 const ROUND_COUNT = 4;
 const STEPS_PER_ROUND = 45;
 // Access tokens expire after 15 minutes, so each one is refreshed during a run.
 const STEP_DURATION = 10_000;
-const MAX_SETTLING_HOP_COUNT = 10_000;
+const MAX_HOP_COUNT = 10_000;
 const PAGE_SIZES = [1, 3, 1000];
 
 /** Delivers every message until the devices are idle. It never asks a device to sync. */
-async function settle(devices) {
-  for (let hopCount = 0; hopCount < MAX_SETTLING_HOP_COUNT; hopCount += 1) {
+async function runUntilIdle(devices) {
+  for (let hopCount = 0; hopCount < MAX_HOP_COUNT; hopCount += 1) {
     await flushMicrotasks();
     let isIdle = true;
     for (const device of devices) {
@@ -27,7 +27,7 @@ async function settle(devices) {
     }
     if (isIdle) return;
   }
-  throw new Error(`The devices are still busy after ${MAX_SETTLING_HOP_COUNT} hops`);
+  throw new Error(`The devices are still busy after ${MAX_HOP_COUNT} hops`);
 }
 
 async function endFaults(devices) {
@@ -39,7 +39,7 @@ async function endFaults(devices) {
   }
   await flushMicrotasks();
   runTimers();
-  await settle(devices);
+  await runUntilIdle(devices);
 }
 
 /** Returns a function that lists the records that a device shows again after it removed them. */
@@ -82,14 +82,14 @@ async function runSteps(context, trace) {
 
 async function pullOnFreshDevice({ backend, random }) {
   const device = createSimulatedDevice({ backend, random, pageSize: 1000, clockError: 0 });
-  await settle([device]);
+  await runUntilIdle([device]);
   device.stop();
   return device.listRecords();
 }
 
 /**
  * Runs three devices of one account through rounds of random edits and faults. After each round it
- * lets them settle, and calls `onRoundEnd` with the records of a newly signed-in device. Needs
+ * runs them until idle, and calls `onRoundEnd` with the records of a newly signed-in device. Needs
  * Jest's fake `setTimeout`. Each step is appended to `trace`.
  */
 export async function runSimulation({ goServer, random, trace, onRoundEnd }) {
@@ -108,12 +108,12 @@ export async function runSimulation({ goServer, random, trace, onRoundEnd }) {
     }),
   );
   const context = { backend, devices, history, random };
-  await settle(devices);
+  await runUntilIdle(devices);
   createPlan(
     { dispatch: (action) => performAction({ ...context, device: devices[0] }, action) },
     { tasks: ['First', 'Second', 'Third', 'Fourth'], links: [['First', 'Second']] },
   );
-  await settle(devices);
+  await runUntilIdle(devices);
 
   for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex += 1) {
     const reappearedIds = await runSteps(context, trace);

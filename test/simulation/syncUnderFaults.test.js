@@ -4,7 +4,7 @@ import { createRandom } from './random';
 import { runSimulation } from './runSimulation';
 
 const FIRST_SEED = Number(process.env.SEED ?? 1);
-const SEED_COUNT = Number(process.env.SEED_COUNT ?? (process.env.SEED ? 1 : 3));
+const SEED_COUNT = Number(process.env.SEED_COUNT ?? (process.env.SEED ? 1 : 5));
 const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index);
 const BUILD_TIMEOUT = 600_000;
 

@@ -19,7 +19,6 @@ import {
 } from '../slices/sessionSlice';
 import { commitChange, updateDeviceState } from './storageActions';
 
-/** Loads the account's stored data, which an ended session leaves in place. */
 export function openAccount(accountId) {
   return (dispatch, _getState, { services }) =>
     dispatch(accountOpened({ accountId, change: loadReplica(services.database, accountId) }));
@@ -93,11 +92,16 @@ export function signIn() {
   };
 }
 
-/** Returns to sign-in after the server ended the session. The account's queue stays stored. */
+/**
+ * Returns to sign-in after the server ended the session. The account's queue stays stored. Its
+ * records do not, because the account may have been deleted, and a sign-in pulls them again.
+ */
 export function expireSession() {
-  return (dispatch) => {
+  return (dispatch, getState, { services }) => {
+    const accountId = selectAccountId(getState());
     dispatch(signedOut('sessionEnded'));
     dispatch(updateDeviceState({ accountId: null }));
+    saveChange(services.database, accountId, { isReset: true });
   };
 }
 
