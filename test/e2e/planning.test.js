@@ -29,7 +29,7 @@ async function createProject({ page, tap, getButton }, name) {
 }
 
 async function addTasks({ page, tap, getButton, getByText }, titles) {
-  await tap(getButton(/^Add (a )?task$/));
+  await tap(getButton('Add a task'));
   const titleField = page.getByLabel('Task title');
   for (const title of titles) {
     await titleField.fill(title);
@@ -96,7 +96,7 @@ test('a pasted outline of 30 lines becomes the same flowchart on a second phone'
   const firstPhone = await driver.openPhone({ account });
   await createProject(firstPhone, 'House');
 
-  await firstPhone.tap(firstPhone.getButton('Add task'));
+  await firstPhone.tap(firstPhone.getButton('Add a task'));
   await firstPhone.page.getByLabel('Task title').fill(outline.join('\r\n'));
   await firstPhone.tap(firstPhone.getButton('Add 30 tasks'));
 

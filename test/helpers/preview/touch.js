@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const FRAME_DURATION_MS = 16;
 const MOVE_STEP_COUNT = 12;
 const LONG_PRESS_DURATION_MS = 650;
+const DROP_DELAY_MS = 150;
 const PINCH_START_DISTANCE = 120;
 
 /** Returns the point of `target`, which is a point or a locator (its centre). */
@@ -67,7 +68,11 @@ export function createTouchGestures(cdpSession) {
   async function longPressAndDrag(source, destination, { isHeld = false } = {}) {
     const start = await getPoint(source);
     const end = await getPoint(destination);
-    await dragTouch(start, end, { delayMs: LONG_PRESS_DURATION_MS, isHeld });
+    await dragTouch(start, end, { delayMs: LONG_PRESS_DURATION_MS, isHeld: true });
+    if (isHeld) return;
+    // A release in motion starts a fling in Chromium, which then takes the next tap to stop it.
+    await sleep(DROP_DELAY_MS);
+    await releaseTouch();
   }
 
   /** A `scale` above 1 spreads the fingers. */
