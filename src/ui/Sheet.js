@@ -105,7 +105,7 @@ export function Sheet({
         role="heading"
         variant="cardTitle"
         numberOfLines={3}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.7}
         style={styles.title}
       >
         {title}

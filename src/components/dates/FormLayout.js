@@ -22,7 +22,7 @@ export function FormLayout({
         <AppText
           role="heading"
           variant="cardTitle"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={1.7}
           style={styles.title}
         >
           {title}
