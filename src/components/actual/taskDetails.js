@@ -24,18 +24,15 @@ function describeHiddenDeadline({ task, neededFor }, now, formats) {
 export function listTaskDetails(view, now, formats) {
   const { task, project, state, place, unlockCount } = view;
   const { recurrence } = task;
-  const conditionDetails = [
+  return [
+    { label: project.name },
     state === 'deferred' && {
       icon: CalendarClockIcon,
       label: describeTaskState(view, now, formats),
     },
     place && state !== 'away' && { icon: MapPinIcon, label: place.name },
     recurrence && { icon: RepeatIcon, label: formatFrequency(recurrence) },
+    unlockCount > 0 && { icon: LockOpenIcon, label: `unlocks ${unlockCount}` },
     describeHiddenDeadline(view, now, formats),
   ].filter(Boolean);
-  // The count is the least urgent detail, and would add a line beside any other.
-  const hasUnlockDetail = unlockCount > 0 && conditionDetails.length === 0;
-  return hasUnlockDetail
-    ? [{ label: project.name }, { icon: LockOpenIcon, label: `unlocks ${unlockCount}` }]
-    : [{ label: project.name }, ...conditionDetails];
 }
