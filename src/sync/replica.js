@@ -25,6 +25,7 @@ import { Map as PersistentMap, OrderedMap } from 'immutable';
  * The unit that is written to SQLite and then applied in memory. Every property is optional.
  * @typedef {object} ReplicaChange
  * @property {boolean} isReset Discards every confirmed record first.
+ * @property {boolean} hasMorePages The change is a page of a pull, and not its last.
  * @property {{ entityType: EntityType, entityId: string, record: object|null }[]} confirmations
  *   A null `record` is a tombstone.
  * @property {Edit[]} addedEdits

@@ -54,6 +54,7 @@ async function pullAllPages({ api, clock, getReplica, commitChange }, acceptedEd
     const removedEdits = page.hasMore ? [] : acceptedEdits;
     commitChange({
       isReset: page.isReset || cursor === 0,
+      hasMorePages: page.hasMore,
       confirmations: listConfirmations(page),
       removedEdits,
       syncState: {

@@ -2,9 +2,10 @@ import { createSerialRunner } from '../../sync/serialRunner';
 import { reconcileGeofences } from '../reconcilers/geofenceReconciler';
 import { reconcileReminders } from '../reconcilers/reminderReconciler';
 import { reconcileWidget } from '../reconcilers/widgetReconciler';
+import { selectLastSyncedAt } from '../selectors/accountSelectors';
 import { selectInsidePlaceIds } from '../slices/deviceSlice';
 import { selectIsForeground, selectNow } from '../slices/environmentSlice';
-import { selectReplica } from '../slices/replicaSlice';
+import { replicaChanged, selectReplica } from '../slices/replicaSlice';
 import { selectSessionStatus } from '../slices/sessionSlice';
 import { whenChanged } from './whenChanged';
 
@@ -13,6 +14,21 @@ const RECONCILIATION_DELAY = 200;
 
 // Geofences come first, because they decide which tasks the widget shows.
 const RECONCILERS = [reconcileGeofences, reconcileReminders, reconcileWidget];
+
+const hasInputChanged = whenChanged(
+  (state) => selectReplica(state).collections,
+  selectLastSyncedAt,
+  selectSessionStatus,
+  selectInsidePlaceIds,
+  selectIsForeground,
+  selectNow,
+);
+
+// Between the pages of a pull, tasks can lack their links, and each run would derive them again.
+function shouldReconcile(action, currentState, previousState) {
+  const isPartialPull = replicaChanged.match(action) && action.payload.hasMorePages;
+  return !isPartialPull && hasInputChanged(action, currentState, previousState);
+}
 
 /**
  * Brings geofences, reminders and the widget in line with the state after every local or synced
@@ -28,13 +44,7 @@ export function startReconciliationListener(startListening, store, { crashReport
   });
 
   startListening({
-    predicate: whenChanged(
-      (state) => selectReplica(state).collections,
-      selectSessionStatus,
-      selectInsidePlaceIds,
-      selectIsForeground,
-      selectNow,
-    ),
+    predicate: shouldReconcile,
     effect: async (_action, { cancelActiveListeners, delay, getState }) => {
       cancelActiveListeners();
       // Timers do not run in a suspended app.
